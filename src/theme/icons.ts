@@ -1,0 +1,40 @@
+import type { FeatherIconName } from '@react-native-vector-icons/feather';
+
+/** Maps each semantic icon name to its Feather glyph. */
+export const iconGlyphs = {
+  accuracy: 'target',
+  back: 'arrow-left',
+  best: 'award',
+  chart: 'grid',
+  close: 'x',
+  correct: 'check',
+  haptics: 'smartphone',
+  hidden: 'eye-off',
+  hints: 'help-circle',
+  home: 'home',
+  lessons: 'list',
+  locked: 'lock',
+  mastered: 'check-circle',
+  message: 'message-square',
+  next: 'chevron-right',
+  pause: 'pause',
+  play: 'play',
+  practice: 'eye',
+  previous: 'chevron-left',
+  progress: 'trending-up',
+  replay: 'rotate-ccw',
+  reset: 'trash-2',
+  review: 'repeat',
+  score: 'zap',
+  send: 'flag',
+  settings: 'settings',
+  sound: 'volume-2',
+  stepBack: 'skip-back',
+  stepForward: 'skip-forward',
+  timedGame: 'clock',
+  twoPlayer: 'users',
+  warning: 'alert-triangle',
+  wrong: 'x',
+} as const satisfies Record<string, FeatherIconName>;
+
+export type IconName = keyof typeof iconGlyphs;
