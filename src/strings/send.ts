@@ -1,0 +1,35 @@
+import type { PoseVerdict } from '@/domain/send/judgePose';
+import type { Arm } from '@/domain/signals/pose';
+import type { Signal } from '@/domain/signals/signals';
+
+export const sendStrings = {
+  title: 'Send',
+  instructions: 'Drag a flag, or tap where it should point',
+  showMe: 'Show me',
+  check: 'Check',
+  finish: 'Finish',
+  sendAgain: 'Send again',
+  youSent: 'you sent',
+  noSignalSent: 'no signal sent',
+  shown: 'shown to you',
+  goodResult: { title: 'Well sent!', description: 'Now try them with your own arms.' },
+  lowResult: { title: 'Keep practising', description: 'The pictures show what your reader sees.' },
+  armNames: { right: 'Right arm', left: 'Left arm' } satisfies Record<Arm, string>,
+  prompts: { letter: 'Make the letter', number: 'Make the number', control: 'Make the signal' },
+
+  formatPosition: (index: number, count: number): string => `Signal ${index + 1} of ${count}`,
+  formatShown: (target: Signal): string => `This is ${target.id}`,
+
+  formatVerdict(target: Signal, verdict: PoseVerdict): string {
+    switch (verdict.type) {
+      case 'correct':
+        return 'Correct!';
+      case 'noSignal':
+        return 'That’s not a signal';
+      case 'otherSignal':
+        return `That’s ${verdict.sentSignal.id}`;
+      case 'mirrorSignal':
+        return `That’s ${verdict.sentSignal.id}, the mirror image of ${target.id}`;
+    }
+  },
+};
