@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/common/Badge';
+import { Screen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { SpeedField } from '@/components/common/SpeedField';
+import { SwitchRow } from '@/components/common/SwitchRow';
+import { Stage } from '@/components/signaller/Stage';
+import type { Speed } from '@/domain/transmission/timeline';
+import { goBack } from '@/hooks/navigation';
+import { useInterruption } from '@/hooks/useInterruption';
+import { usePlayback } from '@/hooks/usePlayback';
+import { useScreenAwake } from '@/hooks/useScreenAwake';
+import { isPlaybackActive } from '@/state/playbackStore';
+import { messageStrings } from '@/strings/message';
+
+import { MessageEditor } from '../components/MessageEditor';
+import { PlaybackControls } from '../components/PlaybackControls';
+import { TokenStrip } from '../components/TokenStrip';
+import { useMessageDraft } from '../hooks/useMessageDraft';
+
+export function MessageScreen(): ReactElement {
+  const draft = useMessageDraft();
+  const [speed, setSpeed] = useState<Speed>('medium');
+  const [areLettersHidden, setAreLettersHidden] = useState(false);
+  const playback = usePlayback(draft.tokens, speed);
+  const { tokenIndex } = playback;
+
+  useInterruption(playback.pausePlayback);
+  useScreenAwake(isPlaybackActive(playback.status));
+
+  function changeSpeed(nextSpeed: Speed): void {
+    playback.pausePlayback();
+    setSpeed(nextSpeed);
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={messageStrings.title} exitIcon="back" onExit={goBack} />}
+      stage={
+        <View className="grow gap-3">
+          <MessageEditor draft={draft} isTextHidden={areLettersHidden} />
+          <Stage
+            pose={playback.pose}
+            transitionMs={playback.transitionMs}
+            topStart={
+              tokenIndex !== null && (
+                <Badge
+                  label={messageStrings.formatPosition(tokenIndex, draft.tokens.length)}
+                  variant="raised"
+                />
+              )
+            }
+          />
+        </View>
+      }
+      footer={<PlaybackControls playback={playback} tokenCount={draft.tokens.length} />}
+    >
+      <TokenStrip
+        tokens={draft.tokens}
+        currentIndex={tokenIndex}
+        isLabelHidden={areLettersHidden}
+        onSelect={playback.pauseAt}
+      />
+      <SpeedField speed={speed} onChange={changeSpeed} />
+      <SwitchRow
+        title={messageStrings.hideLetters}
+        description={messageStrings.hideLettersDescription}
+        isOn={areLettersHidden}
+        onChange={setAreLettersHidden}
+      />
+    </Screen>
+  );
+}
