@@ -1,0 +1,30 @@
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
+
+type ExitConfirmation = { isDialogOpen: boolean; confirmExit: () => void; cancelExit: () => void };
+
+type ExitState =
+  { status: 'idle' | 'confirmed' } | { status: 'asking'; repeatNavigation: () => void };
+
+/** Intercepts every navigation that would remove the screen, until the user confirms it. */
+export function useExitConfirmation(onAsk: () => void, onCancel: () => void): ExitConfirmation {
+  const [exit, setExit] = useState<ExitState>({ status: 'idle' });
+
+  usePreventRemove(exit.status !== 'confirmed', ({ repeat }) => {
+    setExit({ status: 'asking', repeatNavigation: repeat });
+    onAsk();
+  });
+
+  return {
+    isDialogOpen: exit.status === 'asking',
+    confirmExit() {
+      if (exit.status !== 'asking') return;
+      setExit({ status: 'confirmed' });
+      exit.repeatNavigation();
+    },
+    cancelExit() {
+      setExit({ status: 'idle' });
+      onCancel();
+    },
+  };
+}
