@@ -1,0 +1,1 @@
+export { TimedGameScreen as default } from '@/features/timed-game/screens/TimedGameScreen';

@@ -1,0 +1,1 @@
+export { TwoPlayerScreen as default } from '@/features/two-player/screens/TwoPlayerScreen';
