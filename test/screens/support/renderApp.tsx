@@ -1,0 +1,40 @@
+import { act } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+
+import { DependenciesContext } from '@/infrastructure/dependencies';
+
+import { createFakeDependencies } from '../../fakes/fakeDependencies';
+
+// expo-router's testing library replaces Reanimated with a stub.
+jest.dontMock('react-native-reanimated');
+
+const MAX_ANIMATION_MS = 7000;
+
+beforeEach(() => {
+  setupAllComponents();
+  registerCSS(process.env.NATIVE_CSS, { inlineRem: 16 });
+});
+
+/**
+ * Launches the app through the real router with fake dependencies. `options` are `storage`, `seed`
+ * and any dependency to override.
+ */
+export async function renderApp(initialUrl = '/', options = {}) {
+  const dependencies = { ...createFakeDependencies(options), ...options };
+  const view = await renderRouter('src/app', {
+    initialUrl,
+    wrapper: ({ children }) => (
+      <DependenciesContext value={dependencies}>{children}</DependenciesContext>
+    ),
+  });
+
+  /** Advances the app's clock, then Jest's timers, which drive animations and toasts. */
+  async function advanceTime(durationMs) {
+    await act(() => dependencies.clock.advanceTime(durationMs));
+    await act(() => jest.advanceTimersByTimeAsync(Math.min(durationMs, MAX_ANIMATION_MS)));
+  }
+
+  await advanceTime(0);
+  return { ...dependencies, advanceTime, getPathname: view.getPathname, quitApp: view.unmount };
+}
