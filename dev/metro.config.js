@@ -1,14 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-const path = require('node:path');
+const { createMetroConfig } = require('../scripts/createMetroConfig');
 
-const appRoot = path.join(__dirname, '..');
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [appRoot];
-
-module.exports = withNativeWind(config, {
-  input: path.join(appRoot, 'src/theme/global.css'),
-  configPath: path.join(appRoot, 'tailwind.config.ts'),
-  inlineRem: 16,
-  disableTypeScriptGeneration: true,
-});
+module.exports = createMetroConfig(__dirname);
