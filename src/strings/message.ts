@@ -6,7 +6,7 @@ const INVISIBLE_PATTERN =
 const MAX_NAMED_CHARACTER_COUNT = 30;
 
 function nameCharacter(character: string): string {
-  return INVISIBLE_PATTERN.test(character) ? '(invisible character)' : character;
+  return INVISIBLE_PATTERN.test(character) ? 'an invisible character' : `“${character}”`;
 }
 
 export const messageStrings = {
@@ -34,6 +34,6 @@ export const messageStrings = {
   formatUnsupported(characters: readonly string[]): string {
     const names = characters.slice(0, MAX_NAMED_CHARACTER_COUNT).map(nameCharacter).join(' ');
     const remainingCount = characters.length - MAX_NAMED_CHARACTER_COUNT;
-    return `No signal, so skipped: ${names}${remainingCount > 0 ? ` and ${remainingCount} more` : ''}`;
+    return `Skipped, as there’s no signal for ${names}${remainingCount > 0 ? ` and ${remainingCount} more` : ''}`;
   },
 };

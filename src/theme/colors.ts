@@ -26,7 +26,7 @@ const lightColors = {
   scrim: '#0F172A73',
 };
 
-export type ColorToken = keyof typeof lightColors;
+type ColorToken = keyof typeof lightColors;
 export type ThemeColors = Record<ColorToken, string>;
 
 const darkColors: ThemeColors = {

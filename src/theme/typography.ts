@@ -12,10 +12,11 @@ export const fontSizes: Record<string, string | [string, string]> = {
   body: ['1rem', '1.375rem'],
   heading: ['1.125rem', '1.5rem'],
   subtitle: ['1.25rem', '1.625rem'],
-  title: ['28px', '36px'],
+  title: ['1.75rem', '2.25rem'],
   fixedCaption: ['14px', '18px'],
   fixedLabel: ['18px', '24px'],
   fixedHeading: ['20px', '26px'],
+  fixedTitle: ['28px', '36px'],
   /** Has no line height, which would shift the text of a single-line input on iOS. */
   answer: '22px',
   signal: ['38px', '46px'],

@@ -12,7 +12,7 @@ const VARIANTS = {
   warning: { className: 'bg-warningTint', tone: 'warning' },
   danger: { className: 'bg-dangerTint', tone: 'danger' },
   plain: { className: 'bg-transparent', tone: 'textMuted' },
-  /** For use on the stage. */
+  /** For use on the stage. It keeps its size at any font scale, so that it covers no flag. */
   raised: { className: 'bg-background', tone: 'primary' },
 } satisfies Record<string, { className: string; tone: Tone }>;
 
@@ -26,7 +26,7 @@ export function Badge({ label, variant, icon }: BadgeProps): ReactElement {
   return (
     <View className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${className}`}>
       {icon && <Icon name={icon} tone={tone} size={14} />}
-      <Text variant="fixedCaptionBold" tone={tone}>
+      <Text variant={variant === 'raised' ? 'fixedCaptionBold' : 'captionBold'} tone={tone}>
         {label}
       </Text>
     </View>

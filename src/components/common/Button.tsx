@@ -19,7 +19,9 @@ const SIZES = {
   regular: { className: 'min-h-14 rounded-control px-3', textVariant: 'heading' },
   /** Keeps its size at any font scale, for a row that must fit above the keyboard. */
   compact: { className: 'min-h-12 rounded-control px-1', textVariant: 'fixedLabel' },
-  pill: { className: 'min-h-11 rounded-full px-3', textVariant: 'fixedCaptionBold' },
+  pill: { className: 'min-h-11 rounded-panel px-3', textVariant: 'captionBold' },
+  /** Keeps its size at any font scale, so that it covers no flag. */
+  stagePill: { className: 'min-h-11 rounded-full px-3', textVariant: 'fixedCaptionBold' },
 } satisfies Record<string, { className: string; textVariant: TextVariant }>;
 
 export type ButtonProps = {
@@ -50,7 +52,7 @@ export function Button({
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      className={`flex-row items-center justify-center gap-2 border py-1 active:opacity-70 ${SIZES[size].className} ${className} ${opacityClassName}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 border py-1 active:opacity-70 ${SIZES[size].className} ${className} ${opacityClassName}`}
     >
       {icon && <Icon name={icon} tone={tone} size={18} />}
       <Text variant={SIZES[size].textVariant} tone={tone} className="shrink text-center">

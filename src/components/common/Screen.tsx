@@ -5,6 +5,11 @@ import { usePageLayout } from '@/theme/usePageLayout';
 
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
+const SPACING_CLASS_NAMES = {
+  regular: { gap: 'gap-3', top: 'pt-3', bottom: 'pb-3' },
+  dense: { gap: 'gap-2', top: 'pt-1', bottom: 'pb-1' },
+};
+
 type ScreenProps = Omit<ScreenFrameProps, 'maxWidth'> & {
   header?: ReactNode;
   /** Fills the remaining space: above `children` in portrait, beside them in landscape. */
@@ -27,34 +32,36 @@ export function Screen({
   ...frameProps
 }: ScreenProps): ReactElement {
   const { isLandscape, isLargeText, maxSplitPageWidth } = usePageLayout();
-  const isSplit = isLandscape && stage !== undefined;
+  const hasStage = stage !== undefined;
+  const isSplit = isLandscape && hasStage;
   const isHeaderPinned = !isLargeText;
-  const isFooterPinned = !isLargeText && !isSplit;
-  const gapClassName = isDense ? 'gap-2' : 'gap-3';
-  const contentClassName = stage === undefined ? 'grow' : 'grow-0';
+  const isFooterPinned = Boolean(footer) && !isLargeText && !isSplit;
+  const { gap, top, bottom } = SPACING_CLASS_NAMES[isDense ? 'dense' : 'regular'];
+  const stackedContentClassName = hasStage ? 'grow-0' : 'grow';
 
   return (
     <ScreenFrame maxWidth={isSplit ? maxSplitPageWidth : undefined} {...frameProps}>
-      <View className={`flex-1 ${isDense ? 'gap-2 py-1' : 'gap-3 py-3'}`}>
-        {isHeaderPinned && header && <View className="gap-3 px-4">{header}</View>}
+      <View className={`flex-1 ${gap} ${top}`}>
+        {isHeaderPinned && header && <View className={`px-4 ${gap}`}>{header}</View>}
         <ScrollView
+          persistentScrollbar
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
-          contentContainerClassName={`grow px-4 ${gapClassName}`}
+          contentContainerClassName={`grow px-4 ${gap} ${isFooterPinned ? 'pb-0' : bottom}`}
         >
           {!isHeaderPinned && header}
-          <View className={`grow ${isSplit ? 'flex-row gap-6' : gapClassName}`}>
-            {stage !== undefined && <View className={isSplit ? 'flex-[3]' : 'grow'}>{stage}</View>}
+          <View className={`grow ${isSplit ? 'flex-row gap-6' : gap}`}>
+            {hasStage && <View className={isSplit ? 'flex-[3]' : 'grow'}>{stage}</View>}
             <View
-              className={`${gapClassName} ${isSplit ? 'flex-[2] justify-center' : contentClassName}`}
+              className={`${gap} ${isSplit ? 'flex-[2] justify-center' : stackedContentClassName}`}
             >
               {children}
               {!isFooterPinned && footer}
             </View>
           </View>
         </ScrollView>
-        {isFooterPinned && footer && <View className="gap-3 px-4">{footer}</View>}
+        {isFooterPinned && <View className={`px-4 ${gap} ${bottom}`}>{footer}</View>}
       </View>
       {overlay}
     </ScreenFrame>

@@ -11,7 +11,7 @@ const STEP_CLASS_NAMES = {
 };
 const MAX_WIDELY_SPACED_STEP_COUNT = 12;
 
-export type StepState = keyof typeof STEP_CLASS_NAMES;
+type StepState = keyof typeof STEP_CLASS_NAMES;
 
 type StepBarProps = {
   stepCount: number;

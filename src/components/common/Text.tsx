@@ -11,11 +11,12 @@ const VARIANTS = {
   bodyBold: { className: 'font-bold text-body', isScalable: true },
   heading: { className: 'font-bold text-heading', isScalable: true },
   subtitle: { className: 'font-bold text-subtitle', isScalable: true },
-  title: { className: 'font-bold text-title', isScalable: false },
+  title: { className: 'font-bold text-title', isScalable: true },
   fixedCaption: { className: 'font-regular text-fixedCaption', isScalable: false },
   fixedCaptionBold: { className: 'font-bold text-fixedCaption', isScalable: false },
   fixedLabel: { className: 'font-bold text-fixedLabel', isScalable: false },
   fixedHeading: { className: 'font-bold text-fixedHeading', isScalable: false },
+  fixedTitle: { className: 'font-bold text-fixedTitle', isScalable: false },
   signal: { className: 'font-bold text-signal', isScalable: false },
   display: { className: 'font-bold text-display', isScalable: false },
 };

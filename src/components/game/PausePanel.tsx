@@ -12,7 +12,7 @@ export function PausePanel({ onResume }: { onResume: () => void }): ReactElement
   return (
     <View className="grow items-center justify-center gap-3 rounded-panel border border-border bg-surface p-4">
       <IconChip icon="pause" accent="primary" />
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="fixedTitle">
         {gameStrings.paused}
       </Text>
       <View className="w-full max-w-[280px]">

@@ -68,7 +68,7 @@ export const TimeBar = memo(function TimeBar({
     >
       <Animated.View
         testID="time-bar-fill"
-        style={[{ height: '100%', transformOrigin: origin }, fillStyle]}
+        style={[{ height: '100%', borderRadius: 6, transformOrigin: origin }, fillStyle]}
       />
     </View>
   );

@@ -47,7 +47,7 @@ function getAccessibleName({ signal, state }: AnswerOptionProps): string {
 
 function OptionFace({ signal, state, height }: AnswerOptionProps): ReactElement {
   const { className, tone, icon } = APPEARANCES[state];
-  const characterVariant = height < 64 ? 'title' : 'signal';
+  const characterVariant = height < 64 ? 'fixedTitle' : 'signal';
 
   return (
     <View

@@ -39,7 +39,7 @@ export function ScoreRing({ score }: { score: Score }): ReactElement {
           />
         )}
       </Svg>
-      <Text variant={isShortWindow ? 'title' : 'signal'}>
+      <Text variant={isShortWindow ? 'fixedTitle' : 'signal'}>
         {commonStrings.formatPercentage(percentage)}
       </Text>
       <Text variant="fixedCaption" tone="textMuted">

@@ -29,10 +29,10 @@ export const Scenery = memo(function Scenery({
   return (
     <View aria-hidden className="absolute inset-0">
       <View className="flex-1 flex-row justify-between px-[7%]">
-        <View style={{ marginTop: figureSize * 0.2 }}>
+        <View style={{ marginTop: figureSize * 0.3 }}>
           <Cloud width={figureSize * 0.12} />
         </View>
-        <View style={{ marginTop: figureSize * 0.06 }}>
+        <View style={{ marginTop: figureSize * 0.18 }}>
           <Cloud width={figureSize * 0.18} />
         </View>
       </View>

@@ -10,6 +10,8 @@ const FOREGROUND_FRACTION = 0.2;
 
 type StageProps = Omit<SignallerProps, 'size'> & {
   minHeight?: number;
+  /** Height above the figure that is reserved for buttons, which must not cover a flag. */
+  topInset?: number;
   /** A change remounts the figure, which then moves from `initialPose` again. */
   figureKey?: number;
   /** Renders a layer that covers the figure's square, whose side is `figureSize`. */
@@ -22,6 +24,7 @@ type StageProps = Omit<SignallerProps, 'size'> & {
 /** The beach scene. It grows to fill its parent and fits the largest figure that it can contain. */
 export function Stage({
   minHeight = MIN_STAGE_HEIGHT,
+  topInset = 0,
   figureKey,
   renderFigureOverlay,
   topStart,
@@ -30,8 +33,9 @@ export function Stage({
   ...signallerProps
 }: StageProps): ReactElement {
   const [{ width, height }, setStageSize] = useState({ width: 0, height: 0 });
-  const figureSize = Math.min(width, height);
-  const figureOffset = (height - figureSize) * FOREGROUND_FRACTION;
+  const availableHeight = Math.max(0, height - topInset);
+  const figureSize = Math.min(width, availableHeight);
+  const figureOffset = (availableHeight - figureSize) * FOREGROUND_FRACTION;
 
   function updateStageSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A covered screen can report a zero size.

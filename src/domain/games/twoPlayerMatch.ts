@@ -16,7 +16,7 @@ const ROUND_MS = 6000;
 const FEEDBACK_MS = 1000;
 
 export type Player = 'top' | 'bottom';
-export const PLAYERS: readonly Player[] = ['top', 'bottom'];
+const PLAYERS: readonly Player[] = ['top', 'bottom'];
 
 export type Match = Game & {
   readonly scores: Readonly<Record<Player, number>>;

@@ -6,7 +6,7 @@ import { getAlternativeSignals, type Signal } from '../signals/signals';
 export type Question = { readonly signal: Signal; readonly options: readonly Signal[] };
 export type Answer = { readonly signal: Signal; readonly pickedSignal: Signal };
 
-export const OPTION_COUNT = 4;
+const OPTION_COUNT = 4;
 const DISTRACTOR_COUNT = OPTION_COUNT - 1;
 
 /**

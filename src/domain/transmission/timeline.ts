@@ -16,7 +16,7 @@ const LEAD_IN_MS = 1000;
 const WORD_GAP_REST_FACTOR = 3;
 
 /** At `offsetMs` after the start, the arms begin their transition to `pose`. */
-export type TimelineStep = {
+type TimelineStep = {
   readonly offsetMs: number;
   readonly pose: Pose;
   readonly tokenIndex: number;

@@ -3,7 +3,7 @@ import type { RecordName, Records } from '@/domain/records/records';
 import { serializeRecord, STORAGE_KEYS, type KeyValueStorage } from './storageFormat';
 
 /** For each record, its new value, or `null` to remove its key. */
-export type RecordWrites = { [Name in RecordName]?: Records[Name] | null };
+type RecordWrites = { [Name in RecordName]?: Records[Name] | null };
 
 export type WriteQueue = { enqueueWrites: (writes: RecordWrites) => void };
 

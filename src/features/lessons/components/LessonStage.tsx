@@ -10,7 +10,8 @@ import { useRestartKey } from '@/hooks/useRestartKey';
 import { commonStrings } from '@/strings/common';
 import { lessonStrings } from '@/strings/lessons';
 
-const MIN_STAGE_HEIGHT = 200;
+const MIN_STAGE_HEIGHT = 210;
+const BUTTON_INSET = 44;
 const MARKER_RADIUS = 5;
 
 type LessonStageProps = { signal: Signal; onSkip?: () => void };
@@ -24,19 +25,25 @@ export function LessonStage({ signal, onSkip }: LessonStageProps): ReactElement 
       initialPose={REST_POSE}
       figureKey={figureKey}
       minHeight={MIN_STAGE_HEIGHT}
+      topInset={BUTTON_INSET}
       renderFigureOverlay={() => <PositionMarkers radius={MARKER_RADIUS} />}
       topStart={
         <Button
           label={commonStrings.replay}
           variant="raised"
-          size="pill"
+          size="stagePill"
           icon="replay"
           onPress={replayTransition}
         />
       }
       topEnd={
         onSkip && (
-          <Button label={lessonStrings.skipToQuiz} variant="raised" size="pill" onPress={onSkip} />
+          <Button
+            label={lessonStrings.skipToQuiz}
+            variant="raised"
+            size="stagePill"
+            onPress={onSkip}
+          />
         )
       }
       bottom={<SideLabels viewpoint="front" />}

@@ -8,10 +8,11 @@ const MIN_SWIPE_DISTANCE = 48;
 type SwipeAreaProps = {
   /** Receives 1 for a swipe to the left and -1 for a swipe to the right. */
   onSwipe: (indexOffset: 1 | -1) => void;
+  className?: string;
   children: ReactNode;
 };
 
-export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactElement {
+export function SwipeArea({ onSwipe, className, children }: SwipeAreaProps): ReactElement {
   const gesture = usePanGesture({
     testID: 'card-swipe',
     disableReanimated: true,
@@ -25,7 +26,7 @@ export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactElement {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View className="grow">{children}</View>
+      <View className={className}>{children}</View>
     </GestureDetector>
   );
 }

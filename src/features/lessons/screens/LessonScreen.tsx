@@ -57,7 +57,7 @@ export function LessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
         </>
       }
       stage={
-        <SwipeArea onSwipe={moveCard}>
+        <SwipeArea onSwipe={moveCard} className="grow">
           <LessonStage
             signal={signal}
             onSkip={canSkipToQuiz(rows, lesson.number) && !isLastCard ? startQuiz : undefined}

@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Grid } from '@/components/common/Grid';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
+import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { Stage } from '@/components/signaller/Stage';
@@ -51,7 +52,6 @@ export function ReadingView({ practice, speed, header }: PracticeViewProps): Rea
           topEnd={
             isCollapsed && <IconButton icon="close" label={commonStrings.close} onPress={goBack} />
           }
-          bottom={problemText && <Badge label={problemText} variant="warning" icon="warning" />}
         />
       }
     >
@@ -69,6 +69,11 @@ export function ReadingView({ practice, speed, header }: PracticeViewProps): Rea
         allowFontScaling={false}
         className={`py-0 text-center font-bold text-answer ${isCollapsed ? 'h-11' : 'h-14'}`}
       />
+      {problemText !== undefined && (
+        <Text variant="fixedCaptionBold" tone="warning" className="text-center">
+          {problemText}
+        </Text>
+      )}
       <Grid columnCount={3} gap={8}>
         <Button
           label={commonStrings.replay}

@@ -25,7 +25,7 @@ export function ResultHeading({ message, grade }: ResultHeadingProps): ReactElem
   return (
     <View className="gap-1">
       {!grade && <Text tone="textMuted">{practiceStrings.revealedTitle}</Text>}
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={grade ? 'title' : 'fixedTitle'}>
         {title}
       </Text>
       {grade && (

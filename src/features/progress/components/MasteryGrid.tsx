@@ -8,7 +8,7 @@ import { Text, type Tone } from '@/components/common/Text';
 import { createRange } from '@/domain/collections';
 import { getMasteryLevel, type MasteryLevel } from '@/domain/records/charStats';
 import type { CharStat } from '@/domain/records/records';
-import { SIGNALS, type Signal } from '@/domain/signals/signals';
+import { DIGITS, LETTERS, SIGNALS, type Signal } from '@/domain/signals/signals';
 import { progressStrings } from '@/strings/progress';
 import { MIN_TOUCH_TARGET_SIZE } from '@/theme/layout';
 import { usePageLayout } from '@/theme/usePageLayout';
@@ -34,7 +34,6 @@ const APPEARANCES: Record<MasteryLevel, Appearance> = {
 };
 
 const LEVELS = Object.keys(APPEARANCES) as MasteryLevel[];
-const CHARACTERS = SIGNALS.filter((signal) => signal.kind !== 'control');
 const CONTROL_SIGNALS = SIGNALS.filter((signal) => signal.kind === 'control');
 const CELL_GAP = 4;
 /** The card's horizontal padding and border, both sides together. */
@@ -94,7 +93,13 @@ export function MasteryGrid({ stats }: { stats: readonly CharStat[] }): ReactEle
     <Card className="gap-3 p-3">
       <View style={{ gap: CELL_GAP }}>
         <Grid columnCount={columnCount} gap={CELL_GAP}>
-          {CHARACTERS.map(renderCell)}
+          {LETTERS.map(renderCell)}
+        </Grid>
+        <Grid
+          columnCount={columnCount < DIGITS.length ? DIGITS.length / 2 : DIGITS.length}
+          gap={CELL_GAP}
+        >
+          {DIGITS.map(renderCell)}
         </Grid>
         <Grid columnCount={CONTROL_SIGNALS.length} gap={CELL_GAP}>
           {CONTROL_SIGNALS.map(renderCell)}

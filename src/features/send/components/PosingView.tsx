@@ -18,7 +18,6 @@ import { isSamePose, REST_POSE, type Viewpoint } from '@/domain/signals/pose';
 import { goBack } from '@/hooks/navigation';
 import { commonStrings } from '@/strings/common';
 import { sendStrings } from '@/strings/send';
-import { usePageLayout } from '@/theme/usePageLayout';
 
 import { isCorrectAttempt, type SendState } from '../sendStore';
 import { FlagPad } from './FlagPad';
@@ -30,7 +29,6 @@ const MIN_STAGE_HEIGHT = 200;
 export function PosingView({ send }: { send: SendState }): ReactElement {
   const { targets, targetIndex, phase, pose, attempts } = send;
   const [viewpoint, setViewpoint] = useState<Viewpoint>('back');
-  const { isShortWindow } = usePageLayout();
   const target = getItemAt(targets, targetIndex);
   const attempt = attempts[targetIndex];
   const prompt = sendStrings.prompts[target.kind];
@@ -41,7 +39,6 @@ export function PosingView({ send }: { send: SendState }): ReactElement {
 
   return (
     <Screen
-      isDense={isShortWindow}
       header={
         <>
           <ScreenHeader

@@ -23,6 +23,8 @@ import { timedGameStrings } from '@/strings/games';
 import { quizStrings } from '@/strings/quiz';
 import { usePageLayout } from '@/theme/usePageLayout';
 
+const BANNER_INSET = 16;
+
 function NewBestBanner(): ReactElement {
   return (
     <View className="flex-row items-center justify-center gap-1.5 rounded-full bg-highlight px-4 py-1.5">
@@ -72,6 +74,7 @@ export function GameOverView({
           <Stage
             pose={isNewBest ? VICTORY_POSE : REST_POSE}
             initialPose={question.signal}
+            topInset={isNewBest ? BANNER_INSET : 0}
             topStart={isNewBest && <NewBestBanner />}
           />
         )

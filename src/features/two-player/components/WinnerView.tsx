@@ -42,7 +42,7 @@ export function WinnerView({ match, winner, onRematch }: WinnerViewProps): React
           <ScorePanel player={player} score={scores[player]} />
         </View>
         <View className="items-center">
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="fixedTitle">
             {isWinner ? twoPlayerStrings.youWin : twoPlayerStrings.goodGame}
           </Text>
           <Text variant="fixedCaption" tone="textMuted">
