@@ -24,7 +24,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-background-networking'],
+      // Font hinting rounds glyph widths, which a phone does not do.
+      args: ['--disable-background-networking', '--font-render-hinting=none'],
     },
   },
   projects: [

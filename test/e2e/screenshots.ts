@@ -11,6 +11,23 @@ const DEVICES = [
   { width: 1180, height: 820 },
 ];
 
+/**
+ * Covers the system bars' area in gray, so that a screen has the height that it has on a phone.
+ * Emulated safe-area insets have no effect, because expo-router reports zero insets on the web.
+ */
+async function reserveSystemBars(
+  page: Page,
+  insets: { top: number; bottom: number },
+): Promise<void> {
+  await page.addInitScript(({ top, bottom }) => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(
+      `#root { box-sizing: border-box; border: solid gray; border-width: ${top}px 0 ${bottom}px }`,
+    );
+    document.adoptedStyleSheets.push(styleSheet);
+  }, insets);
+}
+
 async function saveScreenshot(page: Page, variant: string, name: string): Promise<void> {
   await page.screenshot({ path: `screenshots/${variant}/${name}.png`, animations: 'disabled' });
 }
@@ -36,11 +53,7 @@ for (const { width, height, insets } of DEVICES) {
   test.describe(() => {
     test.use({ viewport: { width, height } });
 
-    test.beforeEach(async ({ context, page }) => {
-      if (!insets) return;
-      const client = await context.newCDPSession(page);
-      await client.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    });
+    if (insets) test.beforeEach(({ page }) => reserveSystemBars(page, insets));
 
     for (const state of SCREEN_STATES) {
       test(`${size}-light ${size}-dark ${state.name}`, async ({ page }) => {

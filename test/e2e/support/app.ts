@@ -26,12 +26,16 @@ async function waitForLayout(page: Page): Promise<void> {
   );
 }
 
+/** Runs one layout pass and the timers and animation frames that it schedules. */
+async function flushFrames(page: Page): Promise<void> {
+  await waitForLayout(page);
+  await page.clock.runFor(2 * FRAME_MS);
+}
+
 /** Completes pending layout measurements and arm transitions. Advances the clock by about 350 ms. */
 export async function settleScreen(page: Page): Promise<void> {
-  await waitForLayout(page);
-  await page.clock.runFor(2 * FRAME_MS);
-  await waitForLayout(page);
-  await page.clock.runFor(2 * FRAME_MS);
+  await flushFrames(page);
+  await flushFrames(page);
   await page.clock.fastForward(TRANSITION_MS);
   await page.clock.runFor(2 * FRAME_MS);
 }
@@ -101,12 +105,17 @@ export async function interruptApp(page: Page): Promise<void> {
 
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
 
-/** Changes the system theme while the app is open. Advances the clock by two frames. */
+/** Changes the system theme while the app is open. */
 export async function setColorScheme(
   page: Page,
   colorScheme: (typeof COLOR_SCHEMES)[number],
 ): Promise<void> {
   await page.emulateMedia({ colorScheme });
-  await waitForLayout(page);
-  await page.clock.runFor(2 * FRAME_MS);
+  await flushFrames(page);
+  await flushFrames(page);
+}
+
+/** The animated figure, as opposed to a thumbnail. */
+export function getFigure(page: Page): Locator {
+  return page.getByRole('img', { name: /^Signaller/ });
 }

@@ -3,11 +3,14 @@ import type { Locator, Page } from '@playwright/test';
 import { advanceClock, settleScreen } from './app';
 import { readPoseName } from './poses';
 import { getOption, tapAnswer } from './quiz';
+import { getCenter } from './touch';
 
 const COUNTDOWN_STEP_COUNT = 3;
 const COUNTDOWN_STEP_MS = 1000;
 const ROUND_FEEDBACK_MS = 1000;
 const WINNING_SCORE = 10;
+const REPEATED_TAP_COUNT = 10;
+const REPEATED_TAP_INTERVAL_MS = 250;
 
 /** Longer than the time for which an end screen ignores taps. */
 export const TAP_GUARD_MS = 800;
@@ -56,4 +59,14 @@ export async function winRounds(page: Page, player: Player, roundCount: number):
 /** Plays until `player` needs one more point. */
 export async function reachMatchPoint(page: Page, player: Player): Promise<void> {
   await winRounds(page, player, WINNING_SCORE - 1);
+}
+
+/** Taps the location of `control` four times a second for 2.5 s, even while it is disabled. */
+export async function keepTapping(control: Locator): Promise<void> {
+  const page = control.page();
+  const { x, y } = await getCenter(control);
+  for (let index = 0; index < REPEATED_TAP_COUNT; index += 1) {
+    await page.touchscreen.tap(x, y);
+    await page.clock.runFor(REPEATED_TAP_INTERVAL_MS);
+  }
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, tapButton } from './app';
+import { getButton, getFigure, getText, tapButton } from './app';
+import { dragFinger, getCenter } from './touch';
 
 export async function openLastCard(page: Page): Promise<void> {
   while (await getButton(page, 'Next').isVisible()) await getButton(page, 'Next').tap();
@@ -25,4 +26,24 @@ export async function storeCompletedLessons(page: Page, completedCount: number):
     (value) => localStorage.setItem('two-flags/lesson-progress', value),
     JSON.stringify({ version: 1, data }),
   );
+}
+
+/** Drags a finger across the figure. A negative `distance` is a swipe to the left. */
+export async function swipeCard(page: Page, distance: number): Promise<void> {
+  const start = await getCenter(getFigure(page));
+  await dragFinger(page, start, { x: start.x + distance, y: start.y });
+}
+
+/** Steps through the open lesson, and returns the result of `measureCard` by each card's name. */
+export async function measureCards<Value>(
+  page: Page,
+  measureCard: () => Promise<Value>,
+): Promise<Record<string, Value>> {
+  const valuesByName: Record<string, Value> = {};
+  for (;;) {
+    const name = await getText(page, /^([A-Z0-9]|NUM|CANCEL)$/).innerText();
+    valuesByName[name] = await measureCard();
+    if (!(await getButton(page, 'Next').isVisible())) return valuesByName;
+    await tapButton(page, 'Next');
+  }
 }

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import {
   advanceClock,
@@ -30,6 +30,7 @@ import { readTransmission, startPractice, submitAnswer } from './practice';
 import { answerQuestion, completeQuiz, getWrongOption, isDigitQuestion, tapAnswer } from './quiz';
 import {
   completeSendRound,
+  SEND_CORRECTION_MS,
   mirrorPosition,
   readTargetName,
   sendTarget,
@@ -37,7 +38,7 @@ import {
 } from './send';
 
 const KEYBOARD_HEIGHT = 280;
-const SEND_CORRECTION_MS = 1200;
+const CONFETTI_MS = 1500;
 const MESSAGE = 'Meet at 10';
 
 export type ScreenState = {
@@ -211,7 +212,10 @@ const QUIZ_STATES: ScreenState[] = [
   {
     name: 'quiz-passed',
     path: '/lessons/3/quiz',
-    performActions: (page) => completeQuiz(page, 9),
+    async performActions(page) {
+      await completeQuiz(page, 9);
+      await advanceClock(page, CONFETTI_MS);
+    },
     expectedText: 'Lesson passed!',
   },
   {
@@ -232,7 +236,10 @@ const QUIZ_STATES: ScreenState[] = [
   {
     name: 'review-result',
     path: '/review',
-    performActions: (page) => completeQuiz(page, 8),
+    async performActions(page) {
+      await completeQuiz(page, 8);
+      await advanceClock(page, CONFETTI_MS);
+    },
     expectedText: 'Review done',
   },
 ];
@@ -270,7 +277,10 @@ const PRACTICE_STATES: ScreenState[] = [
   {
     name: 'practice-unsupported-input',
     path: '/practice/run',
-    performActions: (page) => fillTextField(page, 'CA?'),
+    async performActions(page) {
+      await advanceClock(page, 1000);
+      await fillTextField(page, 'CA?');
+    },
     expectedText: 'Only A–Z, 0–9 and spaces',
   },
   {
@@ -546,7 +556,10 @@ const SEND_STATES: ScreenState[] = [
   {
     name: 'send-result-good',
     path: '/send',
-    performActions: (page) => completeSendRound(page, 8),
+    async performActions(page) {
+      await completeSendRound(page, 8);
+      await advanceClock(page, CONFETTI_MS);
+    },
     expectedText: 'Well sent!',
   },
   {
@@ -604,4 +617,6 @@ export async function openScreenState(
     await settleScreen(page);
   }
   await waitUntilVisible(getText(page, state.expectedText).first());
+  // Chromium keeps a tapped control in its pressed style for a moment of real time.
+  await expect(page.locator(':active')).toHaveCount(0);
 }

@@ -10,6 +10,9 @@ const SHOULDER_Y = 200 / 420;
 const SHOULDER_OFFSET_X = 27 / 420;
 const FLAG_DISTANCE = 150 / 420;
 
+/** The time for which a wrong pose stays on the screen. */
+export const SEND_CORRECTION_MS = 1200;
+
 export type View = 'Your view' | 'Reader’s view';
 
 export function mirrorPosition(position: number): number {
