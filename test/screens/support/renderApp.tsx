@@ -11,6 +11,13 @@ jest.dontMock('react-native-reanimated');
 
 const MAX_ANIMATION_MS = 7000;
 
+beforeAll(() => {
+  // NativeWind registers the deprecated ImageBackground, and React Native warns about that once.
+  const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  setupAllComponents();
+  warnSpy.mockRestore();
+});
+
 beforeEach(() => {
   setupAllComponents();
   registerCSS(process.env.NATIVE_CSS, { inlineRem: 16 });
@@ -37,4 +44,10 @@ export async function renderApp(initialUrl = '/', options = {}) {
 
   await advanceTime(0);
   return { ...dependencies, advanceTime, getPathname: view.getPathname, quitApp: view.unmount };
+}
+
+/** Quits `app` and launches it again at Home on the same storage. */
+export async function restartApp(app) {
+  await app.quitApp();
+  return renderApp('/', { storage: app.storage });
 }
