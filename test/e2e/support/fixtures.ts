@@ -1,10 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-const START_TIME = new Date('2026-07-01T09:00:00Z');
+import { installPausedClock } from './clock';
 
 type Fixtures = {
-  /** The message of an uncaught error that the test provokes. */
-  allowedPageError: string | undefined;
   pausedClock: void;
   requestGuard: void;
   pageErrorGuard: void;
@@ -17,13 +15,10 @@ function isAppFile(url: URL, resourceType: string, baseURL: string | undefined):
 }
 
 export const test = baseTest.extend<Fixtures>({
-  allowedPageError: [undefined, { option: true }],
-
   /** Time passes only when a test advances it, so the machine's load changes no result. */
   pausedClock: [
     async ({ context }, runTest) => {
-      await context.clock.install({ time: 0 });
-      await context.clock.pauseAt(START_TIME);
+      await installPausedClock(context);
       await runTest();
     },
     { auto: true },
@@ -44,11 +39,9 @@ export const test = baseTest.extend<Fixtures>({
   ],
 
   pageErrorGuard: [
-    async ({ page, allowedPageError }, runTest) => {
+    async ({ page }, runTest) => {
       const messages: string[] = [];
-      page.on('pageerror', ({ message }) => {
-        if (message !== allowedPageError) messages.push(message);
-      });
+      page.on('pageerror', ({ message }) => messages.push(message));
       await runTest();
       expect(messages, 'uncaught errors in the page').toEqual([]);
     },

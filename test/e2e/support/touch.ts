@@ -1,8 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { settleScreen } from './app';
 
 const DRAG_STEP_COUNT = 6;
+/** Chromium treats a release in motion as a fling, and discards the next tap to stop it. */
+const DRAG_HOLD_MS = 150;
 
 export type Point = { x: number; y: number };
 export type Box = Point & { width: number; height: number };
@@ -57,6 +60,7 @@ export async function dragFinger(page: Page, start: Point, end: Point): Promise<
       y: start.y + (end.y - start.y) * fraction,
     });
   }
+  await delay(DRAG_HOLD_MS);
   await touchscreen.releaseFingers();
   await settleScreen(page);
 }
