@@ -10,7 +10,7 @@ import {
 } from './support/games';
 import { renderApp } from './support/renderApp';
 
-beforeAll(() => {
+beforeEach(() => {
   const size = { width: 320, height: 568, scale: 2, fontScale: 1 };
   Dimensions.set({ window: size, screen: size });
 });
