@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
 import { DependenciesContext } from '@/infrastructure/dependencies';
@@ -10,6 +11,8 @@ import { createFakeDependencies } from '../../fakes/fakeDependencies';
 jest.dontMock('react-native-reanimated');
 
 const MAX_ANIMATION_MS = 7000;
+// React Native's Jest preset has a font scale of 2, which selects the large-text layouts.
+const DEFAULT_WINDOW = { ...Dimensions.get('window'), fontScale: 1 };
 
 beforeAll(() => {
   // NativeWind registers the deprecated ImageBackground, and React Native warns about that once.
@@ -19,6 +22,7 @@ beforeAll(() => {
 });
 
 beforeEach(() => {
+  Dimensions.set({ window: DEFAULT_WINDOW });
   setupAllComponents();
   registerCSS(process.env.NATIVE_CSS, { inlineRem: 16 });
 });
