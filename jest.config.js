@@ -11,7 +11,10 @@ function createPlatformProject(platform) {
       '^@/(.*)$': '<rootDir>/src/$1',
     },
     transformIgnorePatterns,
-    setupFiles: ['<rootDir>/test/setup/mockNativeModules.js'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/setup/mockNativeModules.js',
+    ],
   };
 }
 

@@ -32,7 +32,11 @@ export function createSoundPlayer(): SoundPlayer {
   let playersPromise: Promise<AudioPlayers> | undefined;
 
   function loadPlayers(): Promise<AudioPlayers> {
-    playersPromise ??= createAudioPlayers();
+    playersPromise ??= createAudioPlayers().catch((error: unknown) => {
+      // The next sound tries again.
+      playersPromise = undefined;
+      throw error;
+    });
     return playersPromise;
   }
 

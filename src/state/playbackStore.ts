@@ -14,11 +14,13 @@ export type PlaybackState = {
   tokenIndex: number | null;
   pose: Pose;
   /** Replaces any playback in progress. */
-  playTokens: (tokens: readonly Token[], speed: Speed, startIndex?: number) => void;
+  playTokens: (tokens: readonly Token[], speed: Speed) => void;
   /** Holds the pose of the token at `tokenIndex`. */
   pauseAtToken: (tokens: readonly Token[], tokenIndex: number) => void;
-  /** Holds the current token. Has no effect unless playback is active. */
+  /** Holds the current pose. Has no effect unless playback is active. */
   pausePlayback: () => void;
+  /** Continues after a pause without sending any signal twice. */
+  resumePlayback: (tokens: readonly Token[], speed: Speed) => void;
   stopPlayback: () => void;
 };
 
@@ -28,7 +30,8 @@ export function isPlaybackActive(status: PlaybackStatus): boolean {
 
 export function createPlaybackStore(clock: Clock): StoreApi<PlaybackState> {
   const timer = createTimerSlot(clock);
-  let activeTokens: readonly Token[] = [];
+  /** Index of the first token that has not had its full dwell time. */
+  let resumeIndex = 0;
 
   return createStore<PlaybackState>((set, get) => {
     // Every deadline is relative to `startMs`, so a late callback delays no later step.
@@ -42,6 +45,7 @@ export function createPlaybackStore(clock: Clock): StoreApi<PlaybackState> {
       }
       timer.schedule(startMs + step.offsetMs, () => {
         scheduleStep(timeline, stepIndex + 1, startMs);
+        resumeIndex = step.tokenIndex + (step.pose === REST_POSE ? 1 : 0);
         set({ status: 'playing', tokenIndex: step.tokenIndex, pose: step.pose });
       });
     }
@@ -51,20 +55,28 @@ export function createPlaybackStore(clock: Clock): StoreApi<PlaybackState> {
       tokenIndex: null,
       pose: REST_POSE,
 
-      playTokens(tokens, speed, startIndex = 0) {
-        activeTokens = tokens;
-        scheduleStep(buildTimeline(tokens, speed, startIndex), 0, clock.getTime());
-        set({ status: 'leadIn', tokenIndex: startIndex, pose: REST_POSE });
+      playTokens(tokens, speed) {
+        resumeIndex = 0;
+        scheduleStep(buildTimeline(tokens, speed), 0, clock.getTime());
+        set({ status: 'leadIn', tokenIndex: 0, pose: REST_POSE });
       },
 
       pauseAtToken(tokens, tokenIndex) {
         timer.cancel();
+        resumeIndex = tokenIndex;
         set({ status: 'paused', tokenIndex, pose: getTokenPose(tokens[tokenIndex]) });
       },
 
       pausePlayback() {
-        const { status, tokenIndex, pauseAtToken } = get();
-        if (isPlaybackActive(status)) pauseAtToken(activeTokens, tokenIndex ?? 0);
+        if (!isPlaybackActive(get().status)) return;
+        timer.cancel();
+        set({ status: 'paused' });
+      },
+
+      // The arms keep their pose during the lead-in: a rest would make a held signal look repeated.
+      resumePlayback(tokens, speed) {
+        scheduleStep(buildTimeline(tokens, speed, resumeIndex), 0, clock.getTime());
+        set({ status: 'leadIn' });
       },
 
       stopPlayback() {

@@ -41,6 +41,10 @@ export type ProgressState = Records & {
 
 export type ProgressStore = StoreApi<ProgressState>;
 
+export function isReadFailure(status: StorageStatus): status is ReadFailure {
+  return status === 'readError' || status === 'newerVersion';
+}
+
 export function createProgressStore(
   { storage, clock }: Pick<Dependencies, 'storage' | 'clock'>,
   onWriteError: () => void,

@@ -16,7 +16,7 @@ export const chartStrings = {
   similarHeading: 'Look-alikes',
   mirrorImage: 'Mirror',
   oneStepApart: '1 step off',
-  yourViewNote: 'Copy this pose. Left and right in the hint are your reader’s.',
+  yourViewNote: 'Copy this pose. The hint describes the reader’s view.',
 
   formatCircleTitle: (index: number): string => `Circle ${index + 1}`,
   formatSharedPose: (letter: string): string => `Pose of ${letter}`,

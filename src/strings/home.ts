@@ -10,7 +10,7 @@ export const homeStrings = {
   send: 'Send',
   message: 'Message',
   progress: 'Progress',
-  notSaving: 'Progress isn’t being saved. Reopen the app to try again.',
+  notSaving: 'Progress isn’t being saved, because your earlier progress couldn’t be loaded.',
   formatStartLesson: (lessonNumber: number): string => `Start Lesson ${lessonNumber}`,
   formatContinueLesson: (lessonNumber: number): string => `Continue Lesson ${lessonNumber}`,
   formatBestScore: (score: number): string => `Best score: ${score}`,

@@ -32,7 +32,7 @@ export const practiceStrings = {
   revealedTitle: 'The message was',
   sentPrefix: 'Sent',
   typedPrefix: 'You typed',
-  unexpectedSpaceNote: 'A space counts as a character, and this message had none.',
+  unexpectedSpaceNote: 'A space counts as a character. Type one only between words.',
   missingSpaceNote: 'Type a space for each gap between words.',
   statusNames: {
     leadIn: 'Get ready…',

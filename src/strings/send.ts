@@ -4,7 +4,7 @@ import type { Signal } from '@/domain/signals/signals';
 
 export const sendStrings = {
   title: 'Send',
-  instructions: 'Drag a flag, or tap where it should point',
+  instructions: 'Drag a flag anywhere, or tap on its own side',
   showMe: 'Show me',
   check: 'Check',
   finish: 'Finish',

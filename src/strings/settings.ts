@@ -13,6 +13,8 @@ export const settingsStrings = {
     confirmLabel: 'Reset',
     cancelLabel: 'Cancel',
   },
+  unloadedResetDescription:
+    'This also clears the earlier progress that couldn’t be loaded. It can’t be undone.',
   resetDone: 'Progress reset',
   privacy:
     'Two Flags works offline, with no account and no ads. Your progress stays on this device.',

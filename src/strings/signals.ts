@@ -1,4 +1,11 @@
-import { getOutwardPosition, type Arm, type Pose, type Viewpoint } from '@/domain/signals/pose';
+import {
+  getOutwardPosition,
+  isSamePose,
+  REST_POSE,
+  type Arm,
+  type Pose,
+  type Viewpoint,
+} from '@/domain/signals/pose';
 import type { Signal } from '@/domain/signals/signals';
 import type { Token } from '@/domain/transmission/encodeMessage';
 
@@ -43,6 +50,12 @@ export const signalStrings = {
 
   describeFigure: (pose: Pose): string =>
     `Signaller: right flag ${getPositionName(pose, 'right')}, left flag ${getPositionName(pose, 'left')}`,
+
+  /** Short enough to be spoken while a pose is held. The rest between poses is silent. */
+  getPlaybackAnnouncement: (pose: Pose): string | undefined =>
+    isSamePose(pose, REST_POSE)
+      ? undefined
+      : `Right ${getPositionName(pose, 'right')}, left ${getPositionName(pose, 'left')}`,
 
   /** Returns what a digit or a control signal means. A letter needs no explanation. */
   getMeaning({ id, kind }: Signal): string | undefined {

@@ -6,3 +6,5 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(),
   setAudioModeAsync: jest.fn(),
 }));
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));

@@ -16,6 +16,10 @@ const LETTER_REPLACEMENTS: Partial<Record<string, string>> = {
 };
 
 const COMBINING_MARKS_PATTERN = /[\u0300-\u036f]/g;
+/** The forms of ASCII characters that East Asian keyboards type. */
+const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/;
+/** Apostrophes, the soft hyphen and zero-width characters, which occur inside a word. */
+const INTRA_WORD_PATTERN = /['`\u00ad\u00b4\u02bc\u2018\u2019\u200b-\u200f\u2060]/;
 
 /**
  * Matches one character as a user perceives it: a flag emoji, or a code point with its accents,
@@ -45,19 +49,27 @@ export function collapseSpaces(text: string): string {
 
 /** Returns the text that is sent for `character`, or `undefined` when it has no signal. */
 function foldCharacter(character: string): string | undefined {
-  const baseText = character.toUpperCase().normalize('NFD').replace(COMBINING_MARKS_PATTERN, '');
+  const form = FULL_WIDTH_PATTERN.test(character) ? 'NFKD' : 'NFD';
+  const baseText = character.toUpperCase().normalize(form).replace(COMBINING_MARKS_PATTERN, '');
   const foldedText = LETTER_REPLACEMENTS[baseText] ?? baseText;
   return /^[A-Z0-9\s]+$/.test(foldedText) ? foldedText : undefined;
+}
+
+/** A character without a signal separates words, so that `3.5` is not sent as 35. */
+function getSubstitute(unsupportedCharacter: string): string {
+  return INTRA_WORD_PATTERN.test(unsupportedCharacter.charAt(0)) ? '' : ' ';
 }
 
 /** Folds case and accents, and turns each run of white space into one word gap. */
 export function normalizeText(typedText: string): NormalizedText {
   const characters = splitCharacters(typedText);
-  const foldedCharacters = characters.map(foldCharacter);
+  const sentText = characters
+    .map((character) => foldCharacter(character) ?? getSubstitute(character))
+    .join('');
   return {
-    text: collapseSpaces(foldedCharacters.join('')),
-    unsupportedCharacters: removeDuplicates(
-      characters.filter((_, index) => foldedCharacters[index] === undefined),
+    text: collapseSpaces(sentText),
+    unsupportedCharacters: removeDuplicates(characters).filter(
+      (character) => foldCharacter(character) === undefined,
     ),
   };
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { LessonGuard } from '@/features/lessons/components/LessonGuard';
+import { LessonOpener } from '@/features/lessons/components/LessonOpener';
 import { LessonScreen } from '@/features/lessons/screens/LessonScreen';
 import { NotFoundScreen } from '@/features/shell/screens/NotFoundScreen';
 
 export default function LessonRoute(): ReactElement {
-  return <LessonGuard Screen={LessonScreen} NotFoundScreen={NotFoundScreen} />;
+  return <LessonOpener Screen={LessonScreen} NotFoundScreen={NotFoundScreen} />;
 }

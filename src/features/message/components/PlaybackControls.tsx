@@ -10,13 +10,15 @@ import { messageStrings } from '@/strings/message';
 type PlaybackControlsProps = { playback: Playback; tokenCount: number };
 
 export function PlaybackControls({ playback, tokenCount }: PlaybackControlsProps): ReactElement {
-  const { status, tokenIndex, playFrom, pauseAt, pausePlayback } = playback;
+  const { status, tokenIndex, startPlayback, resumePlayback, pauseAtToken, pausePlayback } =
+    playback;
   const previousIndex = (tokenIndex ?? (status === 'finished' ? tokenCount : 0)) - 1;
   const nextIndex = tokenIndex === null ? 0 : tokenIndex + 1;
 
-  function startPlayback(): void {
+  function playMessage(): void {
     Keyboard.dismiss();
-    playFrom(tokenIndex ?? 0);
+    if (status === 'paused') resumePlayback();
+    else startPlayback();
   }
 
   return (
@@ -26,7 +28,7 @@ export function PlaybackControls({ playback, tokenCount }: PlaybackControlsProps
         icon="stepBack"
         label={messageStrings.stepBack}
         isDisabled={previousIndex < 0}
-        onPress={() => pauseAt(previousIndex)}
+        onPress={() => pauseAtToken(previousIndex)}
       />
       <View className="flex-1">
         {isPlaybackActive(status) ? (
@@ -36,7 +38,7 @@ export function PlaybackControls({ playback, tokenCount }: PlaybackControlsProps
             label={messageStrings.play}
             icon="play"
             isDisabled={tokenCount === 0}
-            onPress={startPlayback}
+            onPress={playMessage}
           />
         )}
       </View>
@@ -45,7 +47,7 @@ export function PlaybackControls({ playback, tokenCount }: PlaybackControlsProps
         icon="stepForward"
         label={messageStrings.stepForward}
         isDisabled={nextIndex >= tokenCount}
-        onPress={() => pauseAt(nextIndex)}
+        onPress={() => pauseAtToken(nextIndex)}
       />
     </View>
   );

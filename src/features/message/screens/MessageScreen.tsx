@@ -6,6 +6,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SpeedField } from '@/components/common/SpeedField';
 import { SwitchRow } from '@/components/common/SwitchRow';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { Stage } from '@/components/signaller/Stage';
 import type { Speed } from '@/domain/transmission/timeline';
 import { goBack } from '@/hooks/navigation';
@@ -14,6 +15,7 @@ import { usePlayback } from '@/hooks/usePlayback';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { isPlaybackActive } from '@/state/playbackStore';
 import { messageStrings } from '@/strings/message';
+import { signalStrings } from '@/strings/signals';
 
 import { MessageEditor } from '../components/MessageEditor';
 import { PlaybackControls } from '../components/PlaybackControls';
@@ -29,6 +31,7 @@ export function MessageScreen(): ReactElement {
 
   useInterruption(playback.pausePlayback);
   useScreenAwake(isPlaybackActive(playback.status));
+  useAnnouncement(signalStrings.getPlaybackAnnouncement(playback.pose));
 
   function changeSpeed(nextSpeed: Speed): void {
     playback.pausePlayback();
@@ -61,7 +64,7 @@ export function MessageScreen(): ReactElement {
         tokens={draft.tokens}
         currentIndex={tokenIndex}
         isLabelHidden={areLettersHidden}
-        onSelect={playback.pauseAt}
+        onSelect={playback.pauseAtToken}
       />
       <SpeedField speed={speed} onChange={changeSpeed} />
       <SwitchRow

@@ -21,7 +21,7 @@ const TARGET_CELL_WIDTH = 100;
 
 export function PracticeResultView({ practice, speed, header }: PracticeViewProps): ReactElement {
   const { message, tokens, result, startNextRound } = practice;
-  const { status, tokenIndex, pose, transitionMs, playFrom, stopPlayback } = usePlayback(
+  const { status, tokenIndex, pose, transitionMs, startPlayback, stopPlayback } = usePlayback(
     tokens,
     speed,
   );
@@ -49,7 +49,7 @@ export function PracticeResultView({ practice, speed, header }: PracticeViewProp
             label={commonStrings.replay}
             variant="outline"
             icon="replay"
-            onPress={() => playFrom(0)}
+            onPress={startPlayback}
           />
           <Button label={commonStrings.next} trailingIcon="next" onPress={startNextRound} />
         </Row>

@@ -15,6 +15,7 @@ import { useInterruption } from '@/hooks/useInterruption';
 import { usePlayback } from '@/hooks/usePlayback';
 import { commonStrings } from '@/strings/common';
 import { practiceStrings } from '@/strings/practice';
+import { signalStrings } from '@/strings/signals';
 
 import { canSubmitAnswer } from '../practiceStore';
 import type { PracticeViewProps } from './PracticeViewProps';
@@ -28,13 +29,14 @@ const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-ca
 /** Sends the message while the learner types. Nothing here may depend on the message's content. */
 export function ReadingView({ practice, speed, header }: PracticeViewProps): ReactElement {
   const { tokens, input, inputProblem, changeInput, submitAnswer, revealMessage } = practice;
-  const { status, pose, transitionMs, playFrom, stopPlayback } = usePlayback(tokens, speed);
+  const { status, pose, transitionMs, startPlayback, stopPlayback } = usePlayback(tokens, speed);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const problemText = inputProblem ? practiceStrings.inputProblems[inputProblem] : undefined;
 
-  useEffect(() => playFrom(0), [playFrom]);
+  useEffect(startPlayback, [startPlayback]);
   useInterruption(stopPlayback);
   useAnnouncement(problemText);
+  useAnnouncement(signalStrings.getPlaybackAnnouncement(pose));
 
   return (
     <Screen
@@ -79,7 +81,7 @@ export function ReadingView({ practice, speed, header }: PracticeViewProps): Rea
           label={commonStrings.replay}
           variant="outline"
           size="compact"
-          onPress={() => playFrom(0)}
+          onPress={startPlayback}
         />
         <Button
           label={practiceStrings.reveal}

@@ -9,8 +9,9 @@ import { practiceStrings } from '@/strings/practice';
 
 /** Names the cause when a space, or the lack of one, shifted the comparison. */
 function getSpaceNote(message: string, typedText: string): string | undefined {
-  if (message.includes(' ') === typedText.includes(' ')) return undefined;
-  return message.includes(' ')
+  const surplusWordCount = typedText.split(' ').length - message.split(' ').length;
+  if (surplusWordCount === 0) return undefined;
+  return surplusWordCount < 0
     ? practiceStrings.missingSpaceNote
     : practiceStrings.unexpectedSpaceNote;
 }

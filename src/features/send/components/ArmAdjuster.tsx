@@ -33,7 +33,8 @@ export function ArmAdjuster({ arm, pose, isDisabled, onMove }: ArmAdjusterProps)
   return (
     <View
       accessible
-      role="slider"
+      // iOS does not make `role="slider"` adjustable.
+      accessibilityRole="adjustable"
       aria-label={sendStrings.armNames[arm]}
       aria-disabled={isDisabled}
       aria-valuemin={0}

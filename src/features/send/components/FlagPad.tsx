@@ -21,6 +21,7 @@ import type { SendState } from '../sendStore';
 import { ArmAdjuster } from './ArmAdjuster';
 
 const MIN_DRAG_DISTANCE = 6;
+const MAX_TAP_DURATION_MS = 10_000;
 const MARKER_RADIUS = 9;
 /** The arms from the screen's left to its right. */
 const ARM_ORDER: Record<Viewpoint, readonly Arm[]> = {
@@ -65,6 +66,7 @@ export function FlagPad({ send, viewpoint, figureSize }: FlagPadProps): ReactEle
   const tapGesture = useTapGesture({
     testID: 'flag-tap',
     disableReanimated: true,
+    maxDuration: MAX_TAP_DURATION_MS,
     onActivate: moveTappedArm,
   });
 

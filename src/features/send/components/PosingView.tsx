@@ -77,23 +77,28 @@ export function PosingView({ send }: { send: SendState }): ReactElement {
         </View>
       }
       footer={
-        phase === 'posing' ? (
-          <Row>
-            <Button label={sendStrings.showMe} variant="outline" onPress={send.showSolution} />
+        <Row>
+          <Button
+            label={sendStrings.showMe}
+            variant="outline"
+            isDisabled={phase !== 'posing'}
+            onPress={send.showSolution}
+          />
+          {phase === 'posing' ? (
             <Button
               label={sendStrings.check}
               isDisabled={isSamePose(pose, REST_POSE)}
               onPress={send.checkPose}
             />
-          </Row>
-        ) : (
-          <Button
-            label={attempts.length === targets.length ? sendStrings.finish : commonStrings.next}
-            trailingIcon="next"
-            isDisabled={phase === 'wrongPose'}
-            onPress={send.advanceTarget}
-          />
-        )
+          ) : (
+            <Button
+              label={attempts.length === targets.length ? sendStrings.finish : commonStrings.next}
+              trailingIcon="next"
+              isDisabled={phase === 'wrongPose'}
+              onPress={send.advanceTarget}
+            />
+          )}
+        </Row>
       }
     >
       <VerdictLine attempt={attempt} />

@@ -19,6 +19,7 @@ export function SettingsScreen(): ReactElement {
   const settings = useProgress((state) => state.appSettings);
   const updateAppSettings = useProgress((state) => state.updateAppSettings);
   const resetProgress = useProgress((state) => state.resetProgress);
+  const isMemoryOnly = useProgress((state) => state.storageStatus === 'memoryOnly');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function confirmReset(): void {
@@ -57,6 +58,11 @@ export function SettingsScreen(): ReactElement {
       {isDialogOpen && (
         <ConfirmDialog
           {...settingsStrings.resetDialog}
+          description={
+            isMemoryOnly
+              ? settingsStrings.unloadedResetDescription
+              : settingsStrings.resetDialog.description
+          }
           onConfirm={confirmReset}
           onCancel={() => setIsDialogOpen(false)}
         />

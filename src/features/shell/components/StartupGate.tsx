@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { showToast } from '@/components/common/Toast';
 import { useDependencies } from '@/infrastructure/dependencies';
 import { ProgressStoreContext } from '@/state/progressContext';
-import { createProgressStore } from '@/state/progressStore';
+import { createProgressStore, isReadFailure } from '@/state/progressStore';
 import { shellStrings } from '@/strings/shell';
 
 import { useAppFonts } from '../hooks/useAppFonts';
@@ -29,12 +29,18 @@ export function StartupGate({ children }: { children: ReactNode }): ReactElement
     if (isReady) hideSplashScreen();
   }, [isReady]);
 
+  async function retryLoading(): Promise<void> {
+    await loadRecords();
+    const status = store.getState().storageStatus;
+    if (isReadFailure(status)) showToast(shellStrings.readFailures[status].title, 'warning');
+  }
+
   if (!isReady) return null;
-  if (storageStatus === 'readError' || storageStatus === 'newerVersion') {
+  if (isReadFailure(storageStatus)) {
     return (
       <ReadFailureScreen
         failure={storageStatus}
-        onRetry={loadRecords}
+        onRetry={retryLoading}
         onContinue={continueWithoutSaving}
       />
     );

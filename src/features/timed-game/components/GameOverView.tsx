@@ -44,7 +44,7 @@ type GameOverViewProps = {
 };
 
 export function GameOverView({
-  game: { score, question },
+  game: { score, question, answeredQuestion },
   ending,
   previousRecord,
   onRestart,
@@ -54,6 +54,10 @@ export function GameOverView({
   const isNewBest = isNewBestScore(previousRecord, score);
   const endingTitle = timedGameStrings.endingTitles[ending.reason];
   const pickedSignal = ending.reason === 'wrongAnswer' ? ending.pickedSignal : undefined;
+  // A run that is ended between two questions was last answered correctly.
+  const captionWithoutMistake = answeredQuestion
+    ? quizStrings.correctOption
+    : timedGameStrings.noAnswer;
 
   useAnnouncement(timedGameStrings.formatResult(endingTitle, score, isNewBest));
 
@@ -115,8 +119,8 @@ export function GameOverView({
       </Row>
       <Card title={timedGameStrings.lastSignal} className="gap-2 p-3">
         <SignalComparison
-          signal={question.signal}
-          caption={pickedSignal ? quizStrings.youPicked : timedGameStrings.noAnswer}
+          signal={(answeredQuestion ?? question).signal}
+          caption={pickedSignal ? quizStrings.youPicked : captionWithoutMistake}
           otherSignal={pickedSignal}
         />
       </Card>

@@ -9,13 +9,13 @@ import { REST_POSE } from '@/domain/signals/pose';
 import { useProgress } from '@/state/progressContext';
 import { lessonStrings } from '@/strings/lessons';
 
-type LessonGuardProps = {
+type LessonOpenerProps = {
   Screen: ComponentType<{ lesson: Lesson }>;
   NotFoundScreen: ComponentType;
 };
 
-/** Opens the lesson in the route's `number` parameter, if it exists and is unlocked. */
-export function LessonGuard({ Screen, NotFoundScreen }: LessonGuardProps): ReactElement {
+/** Marks the route's lesson as in progress and renders `Screen`, if it exists and is unlocked. */
+export function LessonOpener({ Screen, NotFoundScreen }: LessonOpenerProps): ReactElement {
   const lesson = parseLessonParameter(useLocalSearchParams().number);
   const isLocked = useProgress(
     (state) => lesson && getLessonProgress(state.lessonProgress, lesson.number).status === 'locked',
