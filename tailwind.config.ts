@@ -31,8 +31,8 @@ const config: Config = {
     fontFamily: fontFamilies,
     fontSize: fontSizes,
   },
-  // `font-bold` must select the bold family and set no `fontWeight`.
-  corePlugins: { fontWeight: false },
+  // `font-bold` must select the bold family and set no `fontWeight`. Preflight styles only HTML.
+  corePlugins: { fontWeight: false, preflight: false },
   plugins: [colorVariablesPlugin],
 };
 

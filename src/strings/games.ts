@@ -34,7 +34,7 @@ export const timedGameStrings = {
   } satisfies Record<TimedGameEnding['reason'], string>,
   formatResult: (endingTitle: string, score: number, isNewBest: boolean): string =>
     `${endingTitle}. Score: ${score}.${isNewBest ? ' New best!' : ''}`,
-  formatTimeLimit: (limitMs: number): string => `${(limitMs / 1000).toFixed(1)} s`,
+  formatTimeLimit: (limitMs: number): string => `${(limitMs / 1000).toFixed(1)} s each`,
 };
 
 const PLAYER_NAMES: Record<Player, string> = { bottom: 'Player 1', top: 'Player 2' };

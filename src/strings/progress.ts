@@ -8,7 +8,7 @@ export const progressStrings = {
   title: 'Progress',
   mastered: 'Signals mastered',
   accuracy: 'Accuracy',
-  masteryNote: 'Three right in a row masters a signal.',
+  masteryNote: 'A miss makes a signal weak. Three right in a row masters it.',
   confusionsHeading: 'Often mixed up',
   recentHeading: 'Recent quizzes',
   passed: 'Passed',

@@ -12,7 +12,10 @@ export const sendStrings = {
   youSent: 'you sent',
   noSignalSent: 'no signal sent',
   shown: 'shown to you',
-  goodResult: { title: 'Well sent!', description: 'Now try them with your own arms.' },
+  goodResult: {
+    title: 'Well sent!',
+    description: 'Now try them with your own arms. Pictures show the reader’s view.',
+  },
   lowResult: { title: 'Keep practising', description: 'The pictures show what your reader sees.' },
   armNames: { right: 'Right arm', left: 'Left arm' } satisfies Record<Arm, string>,
   prompts: { letter: 'Make the letter', number: 'Make the number', control: 'Make the signal' },
@@ -20,16 +23,18 @@ export const sendStrings = {
   formatPosition: (index: number, count: number): string => `Signal ${index + 1} of ${count}`,
   formatShown: (target: Signal): string => `This is ${target.id}`,
 
-  formatVerdict(target: Signal, verdict: PoseVerdict): string {
+  /** `isPoseVisible` is false once the arms have moved on to the correct pose. */
+  formatVerdict(target: Signal, verdict: PoseVerdict, isPoseVisible: boolean): string {
+    const subject = isPoseVisible ? 'That’s' : 'Yours was';
     switch (verdict.type) {
       case 'correct':
         return 'Correct!';
       case 'noSignal':
-        return 'That’s not a signal';
+        return `${subject} not a signal`;
       case 'otherSignal':
-        return `That’s ${verdict.sentSignal.id}`;
+        return `${subject} ${verdict.sentSignal.id}`;
       case 'mirrorSignal':
-        return `That’s ${verdict.sentSignal.id}, the mirror image of ${target.id}`;
+        return `${subject} ${verdict.sentSignal.id}, the mirror image of ${target.id}`;
     }
   },
 };

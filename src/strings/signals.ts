@@ -27,7 +27,7 @@ function getPositionName(pose: Pose, arm: Arm): string {
 
 const MEANINGS = {
   number: 'Sent after NUM. A closing J switches back to letters.',
-  NUM: 'Numbers follow: A to I now mean 1 to 9, and K means 0. A closing J switches back to letters.',
+  NUM: 'Numbers follow (A–I are 1–9, K is 0). A closing J switches back to letters.',
   CANCEL: 'Ignore the signal that was just sent.',
   lettersFollow: 'The J pose ends a number. What comes next is letters again.',
   rest: 'Both flags down, between letters. A longer rest is a gap between words.',

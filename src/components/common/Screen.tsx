@@ -15,6 +15,8 @@ type ScreenProps = Omit<ScreenFrameProps, 'maxWidth'> & {
   /** Fills the remaining space: above `children` in portrait, beside them in landscape. */
   stage?: ReactNode;
   footer?: ReactNode;
+  /** Pins the footer also when the text is large. It must then be one row high. */
+  isFooterAlwaysPinned?: boolean;
   /** An absolutely positioned layer above the whole page. */
   overlay?: ReactNode;
   /** Minimizes the spacing, for the area above an open keyboard. */
@@ -26,6 +28,7 @@ export function Screen({
   header,
   stage,
   footer,
+  isFooterAlwaysPinned = false,
   overlay,
   isDense = false,
   children,
@@ -35,7 +38,7 @@ export function Screen({
   const hasStage = stage !== undefined;
   const isSplit = isLandscape && hasStage;
   const isHeaderPinned = !isLargeText;
-  const isFooterPinned = Boolean(footer) && !isLargeText && !isSplit;
+  const isFooterPinned = Boolean(footer) && !isSplit && (isFooterAlwaysPinned || !isLargeText);
   const { gap, top, bottom } = SPACING_CLASS_NAMES[isDense ? 'dense' : 'regular'];
   const stackedContentClassName = hasStage ? 'grow-0' : 'grow';
 

@@ -9,7 +9,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 3000;
-const TOP_MARGIN = 12;
+/** Clears the screen header, so that a toast blocks neither the title nor the back button. */
+const TOP_MARGIN = 64;
 
 function ToastContent({ text, icon }: { text?: string; icon: IconName }): ReactElement {
   return (

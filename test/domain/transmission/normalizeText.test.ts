@@ -56,3 +56,14 @@ test.each([
 ])('the length of "%s" is %i perceived characters', (text, length) => {
   expect(countCharacters(text)).toBe(length);
 });
+
+test.each([
+  ['3.5', '3 5'],
+  ['north/east', 'NORTH EAST'],
+])('the punctuation in %s becomes a word gap', (typedText, text) => {
+  expect(normalizeText(typedText).text).toBe(text);
+});
+
+test.each(["don't", 'don’t', 'do\u00adnt'])('%s stays one word', (typedText) => {
+  expect(normalizeText(typedText).text).toBe('DONT');
+});

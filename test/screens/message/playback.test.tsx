@@ -118,3 +118,23 @@ test('a 500-character message plays on time with few thumbnails mounted', async 
   expect(readSignal()).toBe('B');
   expect(getStripNames().length).toBeLessThan(20);
 });
+
+test('Play after a pause keeps the held signal up, so that it is not sent twice', async () => {
+  await playToSecondSignal('abc');
+  await pressButton('Pause');
+
+  await pressButton('Play');
+
+  expect(readSignal()).toBe('B');
+});
+
+test('Play after a pause in the rest continues with the next signal', async () => {
+  const app = await playToSecondSignal('abc');
+  await app.advanceTime(2300);
+  await pressButton('Pause');
+
+  await pressButton('Play');
+  await app.advanceTime(LEAD_IN_MS);
+
+  expect(readSignal()).toBe('C');
+});

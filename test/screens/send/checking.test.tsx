@@ -133,3 +133,12 @@ test('Send changes no signal statistics', async () => {
 
   expect(app.storage.getRecord('charStats')).toBeUndefined();
 });
+
+test('the verdict moves to the past tense when the arms leave the wrong pose', async () => {
+  const app = await startSend();
+  await checkPose('left', 'right');
+
+  await app.advanceTime(2000);
+
+  expect(screen.getByText('Yours was R')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 
 import { createFakeStorage } from '../../fakes/fakeStorage';
 import { pressButton } from './actions';
@@ -11,9 +12,6 @@ export const TRANSITION_MS = 250;
 export const FIRST_QUESTION_MS = 3000 + TRANSITION_MS;
 export const BETWEEN_ROUNDS_MS = 1000 + TRANSITION_MS;
 export const TAP_GUARD_MS = 700;
-
-/** Values of gesture-handler's `State`, which must not be imported before its mocks exist. */
-const GESTURE_STATES = { undetermined: 0, began: 2 };
 
 export function getOptions(container = screen.container) {
   return within(container).queryAllByTestId('answer-option');
@@ -78,8 +76,8 @@ export async function touchOptions(...options) {
     for (const { parent: detector } of options) {
       detector.props.onGestureHandlerStateChange({
         handlerTag: detector.props.handlerTags[0],
-        oldState: GESTURE_STATES.undetermined,
-        state: GESTURE_STATES.began,
+        oldState: State.UNDETERMINED,
+        state: State.BEGAN,
         handlerData: {},
       });
     }

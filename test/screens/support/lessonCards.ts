@@ -1,6 +1,3 @@
-// First, because it installs the native mocks that gesture-handler and Reanimated need on import.
-import './renderApp';
-
 import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';

@@ -1,10 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { setAncestorLayout } from './layout';
 import { renderApp } from './renderApp';
-
-// Loaded after renderApp, which installs gesture-handler's mocks.
-const { createGestureController } = jest.requireActual('react-native-gesture-handler/jest-utils');
 
 const FIGURE_SIZE = 420;
 

@@ -81,7 +81,7 @@ test('Play again starts at 0 and 5.0 s, against the new best score', async () =>
   await pressButton('Play again');
 
   expect(screen.getByLabelText('Score: 0')).toBeOnTheScreen();
-  expect(screen.getByText('5.0 s')).toBeOnTheScreen();
+  expect(screen.getByText('5.0 s each')).toBeOnTheScreen();
   expect(screen.getByLabelText('Best score: 2')).toBeOnTheScreen();
 });
 

@@ -52,7 +52,7 @@ test('an answer at 1.0 s scores and lowers the limit to 4.5 s', async () => {
   await answerCorrectly(app, 1);
 
   expect(screen.getByLabelText('Score: 1')).toBeOnTheScreen();
-  expect(screen.getByText('4.5 s')).toBeOnTheScreen();
+  expect(screen.getByText('4.5 s each')).toBeOnTheScreen();
 });
 
 test('a tap exactly at the deadline is a timeout', async () => {

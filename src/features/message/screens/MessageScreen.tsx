@@ -58,6 +58,7 @@ export function MessageScreen(): ReactElement {
           />
         </View>
       }
+      isFooterAlwaysPinned
       footer={<PlaybackControls playback={playback} tokenCount={draft.tokens.length} />}
     >
       <TokenStrip

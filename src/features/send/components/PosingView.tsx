@@ -101,7 +101,7 @@ export function PosingView({ send }: { send: SendState }): ReactElement {
         </Row>
       }
     >
-      <VerdictLine attempt={attempt} />
+      <VerdictLine attempt={attempt} isPoseVisible={!isCorrectionVisible} />
       <ViewpointControl viewpoint={viewpoint} onChange={setViewpoint} />
     </Screen>
   );
