@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '@/components/common/Toast';
+import { LibraryWarmUp } from '@/features/shell/components/LibraryWarmUp';
 import { StartupGate } from '@/features/shell/components/StartupGate';
 import { useThemeColors } from '@/theme/useThemeColors';
 
@@ -39,6 +40,7 @@ export default function RootLayout(): ReactElement {
           <Stack.Screen name="two-player" options={NO_BACK_GESTURE} />
           <Stack.Screen name="send" options={NO_BACK_GESTURE} />
         </Stack>
+        <LibraryWarmUp />
       </StartupGate>
       <ToastHost />
     </GestureHandlerRootView>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
@@ -20,7 +20,7 @@ export type BadgeVariant = keyof typeof VARIANTS;
 
 type BadgeProps = { label: string; variant: BadgeVariant; icon?: IconName };
 
-export function Badge({ label, variant, icon }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ label, variant, icon }: BadgeProps): ReactElement {
   const { className, tone } = VARIANTS[variant];
 
   return (
@@ -31,4 +31,4 @@ export function Badge({ label, variant, icon }: BadgeProps): ReactElement {
       </Text>
     </View>
   );
-}
+});

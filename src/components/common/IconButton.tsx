@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
@@ -13,7 +13,7 @@ type IconButtonProps = {
   isDisabled?: boolean;
 };
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -34,4 +34,4 @@ export function IconButton({
       <Icon name={icon} size={22} />
     </Pressable>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { commonStrings } from '@/strings/common';
@@ -44,7 +44,7 @@ type ScreenHeaderProps = Omit<HeaderLayoutProps, 'leading'> & {
   isExitDisabled?: boolean;
 };
 
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeader({
   exitIcon,
   onExit,
   isExitDisabled,
@@ -63,4 +63,4 @@ export function ScreenHeader({
       }
     />
   );
-}
+});

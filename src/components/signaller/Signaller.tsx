@@ -41,7 +41,7 @@ export type SignallerProps = {
 };
 
 /** The animated figure. The arms move to each new `pose` on the UI thread. */
-export function Signaller({
+export const Signaller = memo(function Signaller({
   pose,
   initialPose = pose,
   viewpoint = 'front',
@@ -71,4 +71,4 @@ export function Signaller({
       <StaticLayer Artwork={HeadArtwork} viewpoint={viewpoint} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 
 import { Scenery } from './Scenery';
@@ -22,7 +22,7 @@ type StageProps = Omit<SignallerProps, 'size'> & {
 };
 
 /** The beach scene. It grows to fill its parent and fits the largest figure that it can contain. */
-export function Stage({
+export const Stage = memo(function Stage({
   minHeight = MIN_STAGE_HEIGHT,
   topInset = 0,
   figureKey,
@@ -62,4 +62,4 @@ export function Stage({
       </View>
     </View>
   );
-}
+});

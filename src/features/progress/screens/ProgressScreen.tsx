@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -25,6 +25,8 @@ const VISIBLE_CONFUSION_COUNT = 3;
 export function ProgressScreen(): ReactElement {
   const stats = useProgress((state) => state.charStats);
   const attempts = useProgress((state) => state.quizAttempts);
+  // The cards below the first screenful render after the first paint.
+  const areDetailsVisible = useDeferredValue(true, false);
   const overallScore = getOverallScore(stats);
   const header = <ScreenHeader title={progressStrings.title} exitIcon="back" onExit={goBack} />;
 
@@ -75,7 +77,7 @@ export function ProgressScreen(): ReactElement {
         />
       </Row>
       <MasteryGrid stats={stats} />
-      {confusions.length > 0 && (
+      {areDetailsVisible && confusions.length > 0 && (
         <Card title={progressStrings.confusionsHeading}>
           {confusions.map(({ signal, pickedSignal, count }) => (
             <SignalComparison
@@ -87,7 +89,7 @@ export function ProgressScreen(): ReactElement {
           ))}
         </Card>
       )}
-      {attempts.length > 0 && <RecentQuizzes attempts={attempts} />}
+      {areDetailsVisible && attempts.length > 0 && <RecentQuizzes attempts={attempts} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
@@ -11,7 +11,11 @@ const PLAYER_ACCENTS: Record<Player, Accent> = { bottom: 'primary', top: 'second
 
 type ScorePanelProps = { player: Player; score: number; statusText?: string };
 
-export function ScorePanel({ player, score, statusText }: ScorePanelProps): ReactElement {
+export const ScorePanel = memo(function ScorePanel({
+  player,
+  score,
+  statusText,
+}: ScorePanelProps): ReactElement {
   const { isShortWindow } = usePageLayout();
   const accent = PLAYER_ACCENTS[player];
 
@@ -34,4 +38,4 @@ export function ScorePanel({ player, score, statusText }: ScorePanelProps): Reac
       </View>
     </View>
   );
-}
+});
