@@ -1,3 +1,6 @@
+// NativeWind's web runtime reads this style sheet when it starts.
+import '@/theme/global.css';
+
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '@/components/common/Toast';
-import { LibraryWarmUp } from '@/features/shell/components/LibraryWarmUp';
+import { LibraryPreloader } from '@/features/shell/components/LibraryPreloader';
 import { StartupGate } from '@/features/shell/components/StartupGate';
 import { useThemeColors } from '@/theme/useThemeColors';
 
@@ -16,8 +16,16 @@ export { CrashScreen as ErrorBoundary } from '@/features/shell/screens/CrashScre
 /** Puts Home beneath every deep link. */
 export const unstable_settings = { anchor: 'index' };
 
-/** iOS swipes back from anywhere, which conflicts with card swipes, game taps and flag drags. */
-const NO_BACK_GESTURE = { gestureEnabled: false };
+/** iOS swipes back from anywhere, so on these routes a swipe, tap or drag could discard work. */
+const ROUTES_WITHOUT_BACK_GESTURE = [
+  'lessons/[number]/index',
+  'lessons/[number]/quiz',
+  'review',
+  'timed-game',
+  'two-player',
+  'send',
+  'message',
+];
 
 void preventAutoHideAsync();
 
@@ -35,12 +43,11 @@ export default function RootLayout(): ReactElement {
           }}
         >
           <Stack.Screen name="index" />
-          <Stack.Screen name="lessons/[number]/index" options={NO_BACK_GESTURE} />
-          <Stack.Screen name="timed-game" options={NO_BACK_GESTURE} />
-          <Stack.Screen name="two-player" options={NO_BACK_GESTURE} />
-          <Stack.Screen name="send" options={NO_BACK_GESTURE} />
+          {ROUTES_WITHOUT_BACK_GESTURE.map((name) => (
+            <Stack.Screen key={name} name={name} options={{ gestureEnabled: false }} />
+          ))}
         </Stack>
-        <LibraryWarmUp />
+        <LibraryPreloader />
       </StartupGate>
       <ToastHost />
     </GestureHandlerRootView>

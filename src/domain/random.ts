@@ -3,10 +3,6 @@ import { getItemAt, sumNumbers } from './collections';
 /** Returns a number in [0, 1), like `Math.random`. */
 export type RandomSource = () => number;
 
-export function pickItem<T>(items: readonly T[], random: RandomSource): T {
-  return getItemAt(items, Math.floor(random() * items.length));
-}
-
 /** Picks one item with a probability that is proportional to `getWeight(item)`. */
 export function pickWeightedItem<T>(
   items: readonly T[],

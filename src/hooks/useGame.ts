@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Game, TimerEvent } from '@/domain/games/game';
+import { isTimerPaused } from '@/domain/games/phaseTimer';
 import { useDependencies } from '@/infrastructure/dependencies';
 import { createGameStore, type GameRules } from '@/state/gameStore';
 
@@ -35,7 +36,7 @@ export function useGame<State extends Game, Event>(
   useEffect(startTimers, [startTimers]);
   useEffect(() => playFeedback('countdown'), [playFeedback, game.countdownNumber]);
   useInterruption(useCallback(() => dispatchEvent({ type: 'pause' }), [dispatchEvent]));
-  useScreenAwake(game.phase !== 'over');
+  useScreenAwake(game.phase !== 'over' && !isTimerPaused(game.timer));
 
   return { game, dispatchEvent };
 }

@@ -8,7 +8,7 @@ import { createPlaybackStore, type PlaybackState } from '@/state/playbackStore';
 
 export type Playback = Pick<
   PlaybackState,
-  'status' | 'tokenIndex' | 'pose' | 'pausePlayback' | 'stopPlayback'
+  'status' | 'startCount' | 'tokenIndex' | 'pose' | 'pausePlayback' | 'stopPlayback'
 > & {
   transitionMs: number;
   startPlayback: () => void;

@@ -20,13 +20,13 @@ export function useTapGuard(): TapGuard {
   const [isGuardActive, setIsGuardActive] = useState(true);
 
   const restartTimer = useCallback(
-    () => timer.schedule(clock.getTime() + IDLE_DURATION_MS, () => setIsGuardActive(false)),
+    () => timer.scheduleCallback(clock.getTime() + IDLE_DURATION_MS, () => setIsGuardActive(false)),
     [clock, timer],
   );
 
   useEffect(() => {
     restartTimer();
-    return timer.cancel;
+    return timer.cancelTimer;
   }, [restartTimer, timer]);
 
   function observeTouchStart(): boolean {

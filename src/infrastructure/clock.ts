@@ -6,14 +6,14 @@ export type Clock = {
   /** Returns the wall-clock time as an ISO string, for stored dates. */
   getTimestamp: () => string;
   /** Calls `callback` once, when `getTime()` is at or after `deadlineMs`. */
-  schedule: (deadlineMs: number, callback: () => void) => CancelTimer;
+  scheduleCallback: (deadlineMs: number, callback: () => void) => CancelTimer;
 };
 
 function getTime(): number {
   return performance.now();
 }
 
-function schedule(deadlineMs: number, callback: () => void): CancelTimer {
+function scheduleCallback(deadlineMs: number, callback: () => void): CancelTimer {
   let timeoutId = startTimeout();
 
   // A timeout can fire slightly early, because the platform's timers use a different clock.
@@ -33,5 +33,5 @@ function schedule(deadlineMs: number, callback: () => void): CancelTimer {
 export const systemClock: Clock = {
   getTime,
   getTimestamp: () => new Date().toISOString(),
-  schedule,
+  scheduleCallback,
 };

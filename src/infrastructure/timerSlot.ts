@@ -1,21 +1,21 @@
 import type { CancelTimer, Clock } from './clock';
 
-/** Holds at most one pending timer: `schedule` cancels the previous one. */
+/** Holds at most one pending timer: `scheduleCallback` cancels the previous one. */
 export type TimerSlot = {
-  schedule: (deadlineMs: number, callback: () => void) => void;
-  cancel: () => void;
+  scheduleCallback: (deadlineMs: number, callback: () => void) => void;
+  cancelTimer: () => void;
 };
 
 export function createTimerSlot(clock: Clock): TimerSlot {
-  let cancelTimer: CancelTimer | undefined;
+  let cancelPendingTimer: CancelTimer | undefined;
 
   return {
-    schedule(deadlineMs, callback) {
-      cancelTimer?.();
-      cancelTimer = clock.schedule(deadlineMs, callback);
+    scheduleCallback(deadlineMs, callback) {
+      cancelPendingTimer?.();
+      cancelPendingTimer = clock.scheduleCallback(deadlineMs, callback);
     },
-    cancel() {
-      cancelTimer?.();
+    cancelTimer() {
+      cancelPendingTimer?.();
     },
   };
 }

@@ -27,8 +27,9 @@ export function createGameStore<State extends Game, Event>(
 
   return createStore<GameStoreState<State, Event>>((set, get) => {
     function scheduleTick(game: State): void {
-      if (game.phase === 'over' || isTimerPaused(game.timer)) timer.cancel();
-      else timer.schedule(game.timer.deadlineMs, () => get().dispatchEvent({ type: 'tick' }));
+      if (game.phase === 'over' || isTimerPaused(game.timer)) timer.cancelTimer();
+      else
+        timer.scheduleCallback(game.timer.deadlineMs, () => get().dispatchEvent({ type: 'tick' }));
     }
 
     return {
@@ -43,7 +44,7 @@ export function createGameStore<State extends Game, Event>(
 
       startTimers() {
         scheduleTick(get().game);
-        return timer.cancel;
+        return timer.cancelTimer;
       },
     };
   });

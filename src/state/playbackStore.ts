@@ -13,6 +13,8 @@ export type PlaybackState = {
   /** `null` when playback is stopped or finished. */
   tokenIndex: number | null;
   pose: Pose;
+  /** How often playback has started or resumed. */
+  startCount: number;
   /** Replaces any playback in progress. */
   playTokens: (tokens: readonly Token[], speed: Speed) => void;
   /** Holds the pose of the token at `tokenIndex`. */
@@ -38,12 +40,12 @@ export function createPlaybackStore(clock: Clock): StoreApi<PlaybackState> {
     function scheduleStep(timeline: Timeline, stepIndex: number, startMs: number): void {
       const step = timeline.steps[stepIndex];
       if (!step) {
-        timer.schedule(startMs + timeline.durationMs, () =>
+        timer.scheduleCallback(startMs + timeline.durationMs, () =>
           set({ status: 'finished', tokenIndex: null }),
         );
         return;
       }
-      timer.schedule(startMs + step.offsetMs, () => {
+      timer.scheduleCallback(startMs + step.offsetMs, () => {
         scheduleStep(timeline, stepIndex + 1, startMs);
         resumeIndex = step.tokenIndex + (step.pose === REST_POSE ? 1 : 0);
         set({ status: 'playing', tokenIndex: step.tokenIndex, pose: step.pose });
@@ -54,33 +56,34 @@ export function createPlaybackStore(clock: Clock): StoreApi<PlaybackState> {
       status: 'stopped',
       tokenIndex: null,
       pose: REST_POSE,
+      startCount: 0,
 
       playTokens(tokens, speed) {
         resumeIndex = 0;
         scheduleStep(buildTimeline(tokens, speed), 0, clock.getTime());
-        set({ status: 'leadIn', tokenIndex: 0, pose: REST_POSE });
+        set({ status: 'leadIn', tokenIndex: 0, pose: REST_POSE, startCount: get().startCount + 1 });
       },
 
       pauseAtToken(tokens, tokenIndex) {
-        timer.cancel();
+        timer.cancelTimer();
         resumeIndex = tokenIndex;
         set({ status: 'paused', tokenIndex, pose: getTokenPose(tokens[tokenIndex]) });
       },
 
       pausePlayback() {
         if (!isPlaybackActive(get().status)) return;
-        timer.cancel();
+        timer.cancelTimer();
         set({ status: 'paused' });
       },
 
       // The arms keep their pose during the lead-in: a rest would make a held signal look repeated.
       resumePlayback(tokens, speed) {
         scheduleStep(buildTimeline(tokens, speed, resumeIndex), 0, clock.getTime());
-        set({ status: 'leadIn' });
+        set({ status: 'leadIn', startCount: get().startCount + 1 });
       },
 
       stopPlayback() {
-        timer.cancel();
+        timer.cancelTimer();
         set({ status: 'stopped', tokenIndex: null, pose: REST_POSE });
       },
     };

@@ -10,6 +10,7 @@ import type { Score } from '@/domain/quiz/score';
 import { applyAnswer } from '@/domain/records/charStats';
 import {
   appendQuizAttempt,
+  applyBestScore,
   applyGameScore,
   DEFAULT_RECORDS,
   type AppSettings,
@@ -33,6 +34,8 @@ export type ProgressState = Records & {
   saveCardIndex: (lessonNumber: number, cardIndex: number) => void;
   recordAnswer: (answer: Answer) => void;
   recordQuizResult: (lessonNumber: number, score: Score) => void;
+  /** Stores the score of an unfinished run, if it is the best, without counting a game. */
+  recordBestScore: (score: number) => void;
   recordGameScore: (score: number) => void;
   updatePracticeSettings: (changes: Partial<PracticeSettings>) => void;
   updateAppSettings: (changes: Partial<AppSettings>) => void;
@@ -113,6 +116,10 @@ export function createProgressStore(
           lessonProgress: applyQuizResult(get().lessonProgress, lessonNumber, score, at),
           quizAttempts: appendQuizAttempt(get().quizAttempts, attempt),
         });
+      },
+
+      recordBestScore(score) {
+        saveRecords({ gameRecord: applyBestScore(get().gameRecord, score, clock.getTimestamp()) });
       },
 
       recordGameScore(score) {

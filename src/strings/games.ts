@@ -42,7 +42,7 @@ const PLAYER_NAMES: Record<Player, string> = { bottom: 'Player 1', top: 'Player 
 export const twoPlayerStrings = {
   title: 'Two Players',
   playerNames: PLAYER_NAMES,
-  instructions: `First to ${WINNING_SCORE} wins. A wrong tap locks you out of the round.`,
+  instructions: `First to ${WINNING_SCORE} wins. One try per round.`,
   scoreTarget: `of ${WINNING_SCORE}`,
   lockedOut: 'Locked out',
   pointWon: 'Your point!',

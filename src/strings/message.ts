@@ -23,6 +23,12 @@ export const messageStrings = {
   pause: 'Pause',
   stepBack: 'Step back',
   stepForward: 'Step forward',
+  exitDialog: {
+    title: 'Discard your message?',
+    description: 'Messages aren’t saved, so you’d have to type it again.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep it',
+  },
 
   formatCounter: (length: number): string => `${length} / ${MAX_MESSAGE_LENGTH}`,
   formatPosition: (index: number, count: number): string => `${index + 1} of ${count}`,

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { pickItem, pickWeightedItem, sampleItems, shuffleItems } from '@/domain/random';
+import { pickWeightedItem, sampleItems, shuffleItems } from '@/domain/random';
 
 import { createSeededRandom } from '../../dev/seededRandom';
 
@@ -9,11 +9,23 @@ it.each([
   [0.5, 'b'],
   [0.999, 'c'],
 ])('picks for the random value %f the item %s', (value, expectedItem) => {
-  expect(pickItem(['a', 'b', 'c'], () => value)).toBe(expectedItem);
+  expect(
+    pickWeightedItem(
+      ['a', 'b', 'c'],
+      () => 1,
+      () => value,
+    ),
+  ).toBe(expectedItem);
 });
 
 it('rejects a pick from an empty list', () => {
-  expect(() => pickItem([], () => 0)).toThrow('index 0 is out of range for length 0');
+  expect(() =>
+    pickWeightedItem(
+      [],
+      () => 1,
+      () => 0,
+    ),
+  ).toThrow('index -1 is out of range for length 0');
 });
 
 it.each([

@@ -11,7 +11,7 @@ export function createFakeClock() {
   return {
     getTime: () => timeMs,
     getTimestamp: () => new Date(START_DATE_MS + timeMs).toISOString(),
-    schedule(deadlineMs, callback) {
+    scheduleCallback(deadlineMs, callback) {
       const timer = { deadlineMs, callback };
       timers.add(timer);
       return () => void timers.delete(timer);

@@ -23,7 +23,7 @@ it.each([
   [800, 1],
 ])('has after %i ms run a callback due at 800 ms %i times', (elapsedMs, expectedCallCount) => {
   const callback = jest.fn();
-  systemClock.schedule(800, callback);
+  systemClock.scheduleCallback(800, callback);
 
   jest.advanceTimersByTime(elapsedMs);
 
@@ -32,7 +32,7 @@ it.each([
 
 it('waits for the deadline when the platform timer fires early', () => {
   const callTimes = [];
-  systemClock.schedule(800, () => callTimes.push(systemClock.getTime()));
+  systemClock.scheduleCallback(800, () => callTimes.push(systemClock.getTime()));
   jest.spyOn(performance, 'now').mockReturnValueOnce(799).mockReturnValueOnce(799);
 
   jest.advanceTimersByTime(900);
@@ -41,7 +41,7 @@ it('waits for the deadline when the platform timer fires early', () => {
 });
 
 it('cancels a timer that was restarted after firing early', () => {
-  const cancelTimer = systemClock.schedule(800, jest.fn());
+  const cancelTimer = systemClock.scheduleCallback(800, jest.fn());
   jest.spyOn(performance, 'now').mockReturnValue(799);
   jest.advanceTimersByTime(800);
 
@@ -53,8 +53,8 @@ it('cancels a timer that was restarted after firing early', () => {
 it('replaces the pending timer of a timer slot', () => {
   const timer = createTimerSlot(systemClock);
   const callback = jest.fn();
-  timer.schedule(100, () => callback('first'));
-  timer.schedule(200, () => callback('second'));
+  timer.scheduleCallback(100, () => callback('first'));
+  timer.scheduleCallback(200, () => callback('second'));
 
   jest.runAllTimers();
 

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { MAX_LANDSCAPE_PAGE_WIDTH } from '@/theme/layout';
 import { usePageLayout } from '@/theme/usePageLayout';
 
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
@@ -19,6 +20,8 @@ type ScreenProps = Omit<ScreenFrameProps, 'maxWidth'> & {
   isFooterAlwaysPinned?: boolean;
   /** An absolutely positioned layer above the whole page. */
   overlay?: ReactNode;
+  /** A change scrolls to the top, which brings the stage back into view. */
+  scrollResetKey?: string | number;
   /** Minimizes the spacing, for the area above an open keyboard. */
   isDense?: boolean;
 };
@@ -30,23 +33,30 @@ export function Screen({
   footer,
   isFooterAlwaysPinned = false,
   overlay,
+  scrollResetKey,
   isDense = false,
   children,
   ...frameProps
 }: ScreenProps): ReactElement {
-  const { isLandscape, isLargeText, maxSplitPageWidth } = usePageLayout();
+  const { isLandscape, isLargeText } = usePageLayout();
   const hasStage = stage !== undefined;
   const isSplit = isLandscape && hasStage;
   const isHeaderPinned = !isLargeText;
   const isFooterPinned = Boolean(footer) && !isSplit && (isFooterAlwaysPinned || !isLargeText);
   const { gap, top, bottom } = SPACING_CLASS_NAMES[isDense ? 'dense' : 'regular'];
   const stackedContentClassName = hasStage ? 'grow-0' : 'grow';
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
 
   return (
-    <ScreenFrame maxWidth={isSplit ? maxSplitPageWidth : undefined} {...frameProps}>
+    <ScreenFrame maxWidth={isSplit ? MAX_LANDSCAPE_PAGE_WIDTH : undefined} {...frameProps}>
       <View className={`flex-1 ${gap} ${top}`}>
         {isHeaderPinned && header && <View className={`px-4 ${gap}`}>{header}</View>}
         <ScrollView
+          ref={scrollViewRef}
           persistentScrollbar
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"

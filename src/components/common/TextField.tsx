@@ -18,7 +18,8 @@ export function TextField({ label, className, ...props }: TextFieldProps): React
       spellCheck={false}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
-      selectionColor={colors.primary}
+      cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
       className={`rounded-control border-2 border-outline bg-background px-3 text-text focus:border-primary ${className}`}
       {...props}
     />

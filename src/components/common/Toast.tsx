@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import type { IconName } from '@/theme/icons';
+import { PAGE_PADDING } from '@/theme/layout';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -38,12 +39,17 @@ export function ToastHost(): ReactElement {
     <Toast
       config={toastConfig}
       topOffset={insets.top + TOP_MARGIN}
+      bottomOffset={insets.bottom + PAGE_PADDING}
       visibilityTime={TOAST_DURATION_MS}
     />
   );
 }
 
-export function showToast(text: string, icon: IconName): void {
-  Toast.show({ type: 'message', text1: text, props: { icon } });
+export function showToast(text: string, icon: IconName, position: 'top' | 'bottom' = 'top'): void {
+  Toast.show({ type: 'message', position, text1: text, props: { icon } });
   AccessibilityInfo.announceForAccessibility(text);
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }

@@ -45,7 +45,7 @@ function getAccessibleName({ signal, state }: AnswerOptionProps): string {
   return labelSuffix ? `${signal.id}, ${labelSuffix}` : signal.id;
 }
 
-function OptionFace({ signal, state, height }: AnswerOptionProps): ReactElement {
+function OptionContent({ signal, state, height }: AnswerOptionProps): ReactElement {
   const { className, tone, icon } = APPEARANCES[state];
   const characterVariant = height < 64 ? 'fixedTitle' : 'signal';
 
@@ -73,7 +73,7 @@ export function AnswerOption(props: AnswerOptionProps): ReactElement {
       onPress={() => props.onPick(props.signal)}
       className="active:opacity-70"
     >
-      <OptionFace {...props} />
+      <OptionContent {...props} />
     </Pressable>
   );
 }
@@ -102,7 +102,7 @@ export function MultiTouchAnswerOption(props: AnswerOptionProps): ReactElement {
         onAccessibilityAction={pickSignal}
         onAccessibilityTap={pickSignal}
       >
-        <OptionFace {...props} />
+        <OptionContent {...props} />
       </View>
     </GestureDetector>
   );

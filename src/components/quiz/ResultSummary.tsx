@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { isPassingScore, type Score } from '@/domain/quiz/score';
+import { REST_POSE, VICTORY_POSE } from '@/domain/signals/pose';
 import { commonStrings } from '@/strings/common';
 import { quizStrings } from '@/strings/quiz';
 
@@ -10,7 +11,10 @@ import { Confetti } from '../common/Confetti';
 import { Text } from '../common/Text';
 import { useAnnouncement } from '../common/useAnnouncement';
 import { SignalComparison, type SignalComparisonProps } from '../signaller/SignalComparison';
+import { Stage } from '../signaller/Stage';
 import { ScoreRing } from './ScoreRing';
+
+const MIN_STAGE_HEIGHT = 120;
 
 type ResultSummaryProps = {
   score: Score;
@@ -19,7 +23,7 @@ type ResultSummaryProps = {
   mistakes: readonly SignalComparisonProps[];
 };
 
-/** The body of a result screen: the score, and each distinct mistake once. */
+/** The body of a result screen: the score, then each distinct mistake or a cheering figure. */
 export function ResultSummary({
   score,
   title,
@@ -43,7 +47,9 @@ export function ResultSummary({
           {description}
         </Text>
       </View>
-      {mistakes.length > 0 && (
+      {mistakes.length === 0 ? (
+        <Stage pose={VICTORY_POSE} initialPose={REST_POSE} minHeight={MIN_STAGE_HEIGHT} />
+      ) : (
         <Card title={quizStrings.missedHeading}>
           {[...mistakesByKey].map(([key, mistake]) => (
             <SignalComparison key={key} {...mistake} />

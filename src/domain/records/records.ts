@@ -92,9 +92,12 @@ export function isNewBestScore(record: GameRecord, score: number): boolean {
   return score > record.bestScore;
 }
 
-export function applyGameScore(record: GameRecord, score: number, timestamp: string): GameRecord {
-  const gamesPlayed = record.gamesPlayed + 1;
+export function applyBestScore(record: GameRecord, score: number, timestamp: string): GameRecord {
   return isNewBestScore(record, score)
-    ? { bestScore: score, bestAt: timestamp, gamesPlayed }
-    : { ...record, gamesPlayed };
+    ? { ...record, bestScore: score, bestAt: timestamp }
+    : record;
+}
+
+export function applyGameScore(record: GameRecord, score: number, timestamp: string): GameRecord {
+  return { ...applyBestScore(record, score, timestamp), gamesPlayed: record.gamesPlayed + 1 };
 }

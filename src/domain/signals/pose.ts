@@ -21,7 +21,7 @@ export function normalizePosition(steps: number): Position {
   return (((steps % POSITION_COUNT) + POSITION_COUNT) % POSITION_COUNT) as Position;
 }
 
-export function mirrorPosition(position: Position): Position {
+function mirrorPosition(position: Position): Position {
   return normalizePosition(-position);
 }
 

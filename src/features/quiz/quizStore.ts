@@ -41,7 +41,7 @@ export function createQuizStore({
     questions,
     questionIndex: 0,
     answers: [],
-    cancelTimer: timer.cancel,
+    cancelTimer: timer.cancelTimer,
 
     answerQuestion(pickedSignal) {
       const { questionIndex, answers: previousAnswers } = get();
@@ -57,7 +57,7 @@ export function createQuizStore({
       if (isLastAnswer) onComplete?.(score);
       playFeedback(isCorrectAnswer(answer) ? 'correct' : 'wrong');
 
-      timer.schedule(clock.getTime() + FEEDBACK_MS, () => {
+      timer.scheduleCallback(clock.getTime() + FEEDBACK_MS, () => {
         set({ questionIndex: questionIndex + 1 });
         if (isLastAnswer && isPassingScore(score)) playFeedback('celebration');
       });

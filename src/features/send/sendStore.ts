@@ -60,7 +60,7 @@ export function createSendStore(
     pose: REST_POSE,
     lastMovedArm: 'right',
     attempts: [],
-    cancelTimer: timer.cancel,
+    cancelTimer: timer.cancelTimer,
 
     moveArm(arm, position) {
       const { phase, pose } = get();
@@ -80,7 +80,7 @@ export function createSendStore(
       set({ phase: isCorrect ? 'solution' : 'wrongPose', attempts: [...attempts, attempt] });
       playFeedback(isCorrect ? 'correct' : 'wrong');
       if (isCorrect) return;
-      timer.schedule(clock.getTime() + CORRECTION_DELAY_MS, () =>
+      timer.scheduleCallback(clock.getTime() + CORRECTION_DELAY_MS, () =>
         set({ phase: 'solution', pose: target }),
       );
     },

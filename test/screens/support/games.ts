@@ -8,7 +8,7 @@ import { renderApp } from './renderApp';
 import { readSignal } from './signaller';
 
 /** The time in which the arms move to a question's pose. */
-export const TRANSITION_MS = 250;
+const TRANSITION_MS = 250;
 export const FIRST_QUESTION_MS = 3000 + TRANSITION_MS;
 export const BETWEEN_ROUNDS_MS = 1000 + TRANSITION_MS;
 export const TAP_GUARD_MS = 700;

@@ -1,7 +1,7 @@
 import { act, fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { pickItem, pickWeightedItem } from '@/domain/random';
+import { pickWeightedItem } from '@/domain/random';
 
 import { isOptionFor } from './quiz';
 import { readSignal } from './signaller';
@@ -19,12 +19,13 @@ const LINKS = [
   '/send', '/message', '/progress', '/review', '/settings', '/nowhere',
 ];
 
+const pickItem = (items, random) => pickWeightedItem(items, () => 1, random);
 const getLabel = ({ props }) => props['aria-label'] ?? props.accessibilityLabel;
 const isEnabled = ({ props }) => !(props['aria-disabled'] ?? props.accessibilityState?.disabled);
 const isOption = ({ props }) => props.testID === 'answer-option';
 const isButton = (element) => BUTTON_ROLES.includes(element.props.role) && !isOption(element);
 const isInput = ({ type }) => type === 'TextInput';
-const isSlider = ({ props }) => props.role === 'slider';
+const isSlider = ({ props }) => props.accessibilityRole === 'adjustable';
 const isControl = (element) =>
   [isOption, isButton, isInput, isSlider].some((isMatch) => isMatch(element));
 

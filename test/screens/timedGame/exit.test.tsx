@@ -44,3 +44,20 @@ test('leaving during the countdown returns to Home and counts no game', async ()
   expect(app.getPathname()).toBe('/');
   expect(app.storage.getRecord('gameRecord')).toBeUndefined();
 });
+
+test('a new best is stored when the app leaves the foreground, without counting a game', async () => {
+  const app = await startTimedGame();
+  await answerCorrectly(app, 2);
+
+  await deactivateApp(app);
+
+  expect(app.storage.getRecord('gameRecord')).toMatchObject({ bestScore: 2, gamesPlayed: 0 });
+});
+
+test('a paused run lets the screen sleep', async () => {
+  const app = await startTimedGame();
+
+  await deactivateApp(app);
+
+  expect(app.isScreenAwake()).toBe(false);
+});

@@ -25,8 +25,7 @@ export function SignalDetailScreen({ entry }: { entry: ChartEntry }): ReactEleme
 
   return (
     <Screen
-      // A look-alike opens at the top of the page.
-      key={id}
+      scrollResetKey={id}
       header={
         <ScreenHeader
           title={chartStrings.formatDetailTitle(name, signal?.kind)}

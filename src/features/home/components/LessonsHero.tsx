@@ -40,7 +40,7 @@ function getHeroAction(rows: readonly LessonProgress[], lesson: Lesson | undefin
 export function LessonsHero(): ReactElement {
   const rows = useProgress((state) => state.lessonProgress);
   const lastLesson = useProgress((state) => state.appSettings.lastLesson);
-  const { isLargeText } = usePageLayout();
+  const { isLargeText, isTallWindow } = usePageLayout();
   const currentLesson = getCurrentLesson(rows, lastLesson);
   const action = getHeroAction(rows, currentLesson);
   const completedCount = getCompletedLessons(rows).length;
@@ -72,7 +72,9 @@ export function LessonsHero(): ReactElement {
           </View>
         </View>
         {!isLargeText && (
-          <View className="w-2/5 max-w-[200px] overflow-hidden rounded-card">
+          <View
+            className={`overflow-hidden rounded-card ${isTallWindow ? 'w-3/5' : 'w-2/5 max-w-[200px]'}`}
+          >
             <SignalThumbnail pose={action.pose} />
           </View>
         )}

@@ -34,7 +34,7 @@ export function LessonListItem({ lesson, rows }: LessonListItemProps): ReactElem
   const labelParts = [lessonStrings.formatLessonTitle(lesson), characters, statusName, bestText];
 
   function openLesson(): void {
-    if (isLocked) showToast(lessonStrings.formatLockedMessage(lesson.number), 'locked');
+    if (isLocked) showToast(lessonStrings.formatLockedMessage(lesson.number), 'locked', 'bottom');
     else router.navigate(`/lessons/${lesson.number}`);
   }
 

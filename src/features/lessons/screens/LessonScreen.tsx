@@ -45,6 +45,7 @@ export function LessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
 
   return (
     <Screen
+      scrollResetKey={cardIndex}
       header={
         <>
           <ScreenHeader

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SpeedField } from '@/components/common/SpeedField';
@@ -10,6 +11,7 @@ import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { Stage } from '@/components/signaller/Stage';
 import type { Speed } from '@/domain/transmission/timeline';
 import { goBack } from '@/hooks/navigation';
+import { useExitConfirmation } from '@/hooks/useExitConfirmation';
 import { useInterruption } from '@/hooks/useInterruption';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
@@ -22,12 +24,19 @@ import { PlaybackControls } from '../components/PlaybackControls';
 import { TokenStrip } from '../components/TokenStrip';
 import { useMessageDraft } from '../hooks/useMessageDraft';
 
+/** A text up to this length is quicker to type again than to confirm. */
+const MAX_LENGTH_WITHOUT_CONFIRMATION = 20;
+
 export function MessageScreen(): ReactElement {
   const draft = useMessageDraft();
   const [speed, setSpeed] = useState<Speed>('medium');
   const [areLettersHidden, setAreLettersHidden] = useState(false);
   const playback = usePlayback(draft.tokens, speed);
   const { tokenIndex } = playback;
+  const exit = useExitConfirmation({
+    isEnabled: draft.length > MAX_LENGTH_WITHOUT_CONFIRMATION,
+    onAsk: playback.pausePlayback,
+  });
 
   useInterruption(playback.pausePlayback);
   useScreenAwake(isPlaybackActive(playback.status));
@@ -40,6 +49,7 @@ export function MessageScreen(): ReactElement {
 
   return (
     <Screen
+      scrollResetKey={playback.startCount}
       header={<ScreenHeader title={messageStrings.title} exitIcon="back" onExit={goBack} />}
       stage={
         <View className="grow gap-3">
@@ -74,6 +84,13 @@ export function MessageScreen(): ReactElement {
         isOn={areLettersHidden}
         onChange={setAreLettersHidden}
       />
+      {exit.isDialogOpen && (
+        <ConfirmDialog
+          {...messageStrings.exitDialog}
+          onConfirm={exit.confirmExit}
+          onCancel={exit.cancelExit}
+        />
+      )}
     </Screen>
   );
 }

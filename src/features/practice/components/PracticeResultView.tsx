@@ -21,10 +21,8 @@ const TARGET_CELL_WIDTH = 100;
 
 export function PracticeResultView({ practice, speed, header }: PracticeViewProps): ReactElement {
   const { message, tokens, result, startNextRound } = practice;
-  const { status, tokenIndex, pose, transitionMs, startPlayback, stopPlayback } = usePlayback(
-    tokens,
-    speed,
-  );
+  const { status, startCount, tokenIndex, pose, transitionMs, startPlayback, stopPlayback } =
+    usePlayback(tokens, speed);
   const { contentWidth, isLandscape } = usePageLayout();
   const cells = useMemo<readonly ResultCell[]>(
     () => result?.grade?.cells ?? tokens.map((token) => ({ token })),
@@ -41,6 +39,7 @@ export function PracticeResultView({ practice, speed, header }: PracticeViewProp
 
   return (
     <Screen
+      scrollResetKey={startCount}
       header={header}
       stage={<Stage pose={pose} transitionMs={transitionMs} minHeight={MIN_STAGE_HEIGHT} />}
       footer={

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
+import { Row } from '@/components/common/Row';
 import { getLearnedSignals } from '@/domain/lessons/lessonProgress';
 import { createReviewQuiz } from '@/domain/quiz/createQuiz';
 import { countSignalsAtLevel } from '@/domain/records/charStats';
@@ -29,17 +30,18 @@ function ReviewQuiz({ onRestart }: { onRestart: () => void }): ReactElement {
       description={quizStrings.formatWeakCount(weakCount)}
       answers={quiz.answers}
     >
-      <Button
-        label={quizStrings.reviewAgain}
-        variant={weakCount > 0 ? 'primary' : 'outline'}
-        icon="review"
-        onPress={onRestart}
-      />
-      <Button
-        label={quizStrings.done}
-        variant={weakCount > 0 ? 'outline' : 'primary'}
-        onPress={goBack}
-      />
+      <Row>
+        <Button
+          label={quizStrings.reviewAgain}
+          variant={weakCount > 0 ? 'primary' : 'outline'}
+          onPress={onRestart}
+        />
+        <Button
+          label={quizStrings.done}
+          variant={weakCount > 0 ? 'outline' : 'primary'}
+          onPress={goBack}
+        />
+      </Row>
     </QuizResultView>
   );
 }

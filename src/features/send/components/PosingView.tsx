@@ -39,6 +39,7 @@ export function PosingView({ send }: { send: SendState }): ReactElement {
 
   return (
     <Screen
+      scrollResetKey={targetIndex}
       header={
         <>
           <ScreenHeader

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
+import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ResultSummary } from '@/components/quiz/ResultSummary';
@@ -28,10 +29,10 @@ export function SendResultView({ attempts, onRestart }: SendResultViewProps): Re
     <Screen
       header={<ScreenHeader title={sendStrings.title} exitIcon="close" onExit={goHome} />}
       footer={
-        <>
-          <Button label={sendStrings.sendAgain} icon="replay" onPress={onRestart} />
+        <Row>
           <Button label={commonStrings.home} variant="outline" icon="home" onPress={goHome} />
-        </>
+          <Button label={sendStrings.sendAgain} onPress={onRestart} />
+        </Row>
       }
     >
       <ResultSummary

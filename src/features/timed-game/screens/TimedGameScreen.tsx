@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { isTimerPaused } from '@/domain/games/phaseTimer';
 import {
   createTimedGame,
   reduceTimedGame,
@@ -18,11 +19,13 @@ import { RunView } from '../components/RunView';
 
 function TimedGameRun({ onRestart }: { onRestart: () => void }): ReactElement {
   const playFeedback = useFeedback();
-  const { gameRecord, recordGameScore } = useProgressStore().getState();
+  const { gameRecord, recordBestScore, recordGameScore } = useProgressStore().getState();
   const [previousRecord] = useState(gameRecord);
 
-  function handleChange({ score, ending }: TimedGame, previousGame: TimedGame): void {
+  function handleChange({ score, timer, ending }: TimedGame, previousGame: TimedGame): void {
     if (score > previousGame.score) playFeedback('correct');
+    // The system may terminate the app while the run is paused in the background.
+    if (isTimerPaused(timer) && isNewBestScore(previousRecord, score)) recordBestScore(score);
     if (!ending) return;
     recordGameScore(score);
     if (isNewBestScore(previousRecord, score)) playFeedback('celebration');

@@ -15,10 +15,10 @@ import {
   type PlayerTap,
 } from '@/domain/games/twoPlayerMatch';
 import { goBack } from '@/hooks/navigation';
+import { useExitConfirmation } from '@/hooks/useExitConfirmation';
 import { useDependencies } from '@/infrastructure/dependencies';
 import { gameStrings, twoPlayerStrings } from '@/strings/games';
 
-import { useExitConfirmation } from '../hooks/useExitConfirmation';
 import { PlayerHalf } from './PlayerHalf';
 import { SplitLayout } from './SplitLayout';
 
@@ -27,7 +27,11 @@ type MatchViewProps = { match: Match; dispatchEvent: (event: PlayerTap | TimerEv
 export function MatchView({ match, dispatchEvent }: MatchViewProps): ReactElement {
   const { clock } = useDependencies();
   const resumeMatch = (): void => dispatchEvent({ type: 'resume' });
-  const exit = useExitConfirmation(() => dispatchEvent({ type: 'pause' }), resumeMatch);
+  const exit = useExitConfirmation({
+    isEnabled: true,
+    onAsk: () => dispatchEvent({ type: 'pause' }),
+    onCancel: resumeMatch,
+  });
   const timeBarProps = { phase: match.phase, timer: match.timer, getTime: clock.getTime };
 
   useAnnouncement(

@@ -3,14 +3,16 @@ import { useState } from 'react';
 
 type ExitConfirmation = { isDialogOpen: boolean; confirmExit: () => void; cancelExit: () => void };
 
+type ExitOptions = { isEnabled: boolean; onAsk: () => void; onCancel?: () => void };
+
 type ExitState =
   { status: 'idle' | 'confirmed' } | { status: 'asking'; repeatNavigation: () => void };
 
 /** Intercepts every navigation that would remove the screen, until the user confirms it. */
-export function useExitConfirmation(onAsk: () => void, onCancel: () => void): ExitConfirmation {
+export function useExitConfirmation({ isEnabled, onAsk, onCancel }: ExitOptions): ExitConfirmation {
   const [exit, setExit] = useState<ExitState>({ status: 'idle' });
 
-  usePreventRemove(exit.status !== 'confirmed', ({ repeat }) => {
+  usePreventRemove(isEnabled && exit.status !== 'confirmed', ({ repeat }) => {
     setExit({ status: 'asking', repeatNavigation: repeat });
     onAsk();
   });
@@ -24,7 +26,7 @@ export function useExitConfirmation(onAsk: () => void, onCancel: () => void): Ex
     },
     cancelExit() {
       setExit({ status: 'idle' });
-      onCancel();
+      onCancel?.();
     },
   };
 }

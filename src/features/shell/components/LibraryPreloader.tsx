@@ -3,7 +3,7 @@ import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 /** Long enough for Home to paint, and shorter than a user takes to choose a screen. */
-const WARM_UP_DELAY_MS = 100;
+const PRELOAD_DELAY_MS = 100;
 
 function EmptyAnimatedView(): ReactElement {
   const gesture = useTapGesture({ disableReanimated: true, enabled: false });
@@ -21,11 +21,11 @@ function EmptyAnimatedView(): ReactElement {
  * Metro evaluates a module on first use, and Home uses no animation or gesture. Using both while
  * Home is idle keeps the libraries' start-up cost out of the launch and the first navigation.
  */
-export function LibraryWarmUp(): ReactElement | null {
+export function LibraryPreloader(): ReactElement | null {
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setHasDelayElapsed(true), WARM_UP_DELAY_MS);
+    const timeoutId = setTimeout(() => setHasDelayElapsed(true), PRELOAD_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, []);
 
