@@ -39,7 +39,7 @@ test('a callback that is 120 ms late moves no later deadline', () => {
 
 test('20 letters end on time when the thread is blocked for 120 ms in every 370 ms', () => {
   const { clock } = startPlayback('ABCDEFGHIJKLMNOPQRST');
-  const schedule = jest.spyOn(clock, 'schedule');
+  const schedule = jest.spyOn(clock, 'scheduleCallback');
 
   while (clock.getDeadlines().length > 0) {
     clock.blockThread(120);
