@@ -39,14 +39,14 @@ test('a callback that is 120 ms late moves no later deadline', () => {
 
 test('20 letters end on time when the thread is blocked for 120 ms in every 370 ms', () => {
   const { clock } = startPlayback('ABCDEFGHIJKLMNOPQRST');
-  const schedule = jest.spyOn(clock, 'scheduleCallback');
+  const scheduleSpy = jest.spyOn(clock, 'scheduleCallback');
 
   while (clock.getDeadlines().length > 0) {
     clock.blockThread(120);
     clock.advanceTime(250);
   }
 
-  expect(schedule).toHaveBeenLastCalledWith(52_800, expect.any(Function));
+  expect(scheduleSpy).toHaveBeenLastCalledWith(52_800, expect.any(Function));
 });
 
 test('playback continues at the pose that is due after a long block', () => {
